@@ -1,0 +1,1 @@
+export const MAX_REVIEW_COMMENT_LENGTH = 500;
