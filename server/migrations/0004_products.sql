@@ -1,0 +1,11 @@
+CREATE TABLE products (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- The output of normalizeEan: 8 or 13 digits.
+  ean text NOT NULL UNIQUE,
+  name text NOT NULL,
+  brand text NOT NULL DEFAULT '',
+  category text,
+  image_url text,
+  -- A withdrawn product is hidden from search. List items and promotions still refer to it.
+  is_withdrawn boolean NOT NULL DEFAULT false
+);

@@ -1,0 +1,16 @@
+import { createDatabase } from '../src/clients/database.js';
+
+/** Calls `runStatements({ db, databaseUrl })`. A failure prints one line and sets exit code 1. */
+export async function runCommand(runStatements) {
+  const databaseUrl = process.env.DATABASE_URL;
+  const db = createDatabase(databaseUrl);
+  try {
+    if (!databaseUrl) throw new Error('DATABASE_URL is required');
+    await runStatements({ db, databaseUrl });
+  } catch (error) {
+    console.error(`Error: ${error.message || error.code}`);
+    process.exitCode = 1;
+  } finally {
+    await db.close();
+  }
+}

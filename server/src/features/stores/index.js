@@ -1,0 +1,3 @@
+import { registerStoreAdminRoutes } from './adminRoutes.js';
+
+export const storesFeature = { routes: [registerStoreAdminRoutes] };

@@ -1,0 +1,60 @@
+import {
+  allowNull,
+  BOOLEAN,
+  DATE,
+  defineArray,
+  defineInteger,
+  defineNonBlankText,
+  defineObject,
+  defineText,
+  INSTANT,
+  INTEGER,
+  STRING,
+  UUID,
+} from '../../http/schemas.js';
+
+const OPENING_TIME = { type: 'string', pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' };
+const CLOSING_TIME = { type: 'string', pattern: '^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$' };
+const LABELS = defineArray(defineNonBlankText(80), { maxItems: 50, default: [] });
+
+const OPENING_INTERVAL = defineObject({
+  weekday: defineInteger(0, 6),
+  opens: OPENING_TIME,
+  closes: CLOSING_TIME,
+});
+
+const SPECIAL_DAY = defineObject(
+  { date: DATE },
+  {
+    closed: { ...BOOLEAN, default: false },
+    opens: allowNull(OPENING_TIME),
+    closes: allowNull(CLOSING_TIME),
+  },
+);
+
+export const STORE_INPUT = defineObject(
+  {
+    name: defineNonBlankText(120),
+    address: defineNonBlankText(200),
+    city: defineNonBlankText(120),
+    lat: { type: 'number', minimum: -90, maximum: 90 },
+    lng: { type: 'number', minimum: -180, maximum: 180 },
+    timezone: defineNonBlankText(64),
+  },
+  {
+    postalCode: allowNull(defineText(20)),
+    departments: LABELS,
+    services: LABELS,
+    openingHours: defineArray(OPENING_INTERVAL, { maxItems: 42, default: [] }),
+    specialDays: defineArray(SPECIAL_DAY, { maxItems: 400, default: [] }),
+  },
+);
+
+export const STORE = defineObject({
+  id: UUID,
+  storeCode: STRING,
+  ...STORE_INPUT.properties,
+  queueActive: BOOLEAN,
+  categoryOrder: defineArray(STRING),
+  utcOffsets: defineArray(defineObject({ from: INSTANT, offsetMinutes: INTEGER })),
+});

@@ -1,0 +1,3 @@
+import { registerUserRoutes } from './routes.js';
+
+export const usersFeature = { routes: [registerUserRoutes] };

@@ -1,0 +1,20 @@
+import { buildApp } from './app.js';
+import { createDatabase } from './clients/database.js';
+import { createMailer } from './clients/mailer.js';
+import { startWorker } from './jobs/worker.js';
+
+const SYSTEM_CLOCK = { now: () => new Date() };
+
+/** Creates the clients, starts the job worker and listens. `app.close()` stops all of them. */
+export async function startServer(config) {
+  const db = createDatabase(config.DATABASE_URL, { poolSize: config.DATABASE_POOL_SIZE });
+  const mailer = createMailer(config);
+  // Fails at once if PostgreSQL is unreachable or the migrations have not been applied.
+  await db.query('SELECT FROM users LIMIT 0');
+
+  const app = await buildApp({ config, db, mailer, clock: SYSTEM_CLOCK });
+  const worker = await startWorker(app.context);
+  app.addHook('preClose', () => worker.stop());
+  await app.listen({ host: config.HOST, port: config.PORT });
+  return app;
+}
