@@ -1,0 +1,37 @@
+// Test workers inherit these, so formatted dates and numbers are the same on every machine.
+process.env.TZ = 'Europe/London';
+process.env.LC_ALL = 'en_GB.UTF-8';
+
+// Packages that are published as ES modules or untranspiled source.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+];
+
+function defineProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/src'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.js'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(defineProject),
+  maxWorkers: '100%',
+  // With a limit set, Jest uses a worker even for one file. LC_ALL only affects a new process.
+  workerIdleMemoryLimit: '1500MB',
+};

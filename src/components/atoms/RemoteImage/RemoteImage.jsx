@@ -1,0 +1,39 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { getImageUrl } from '../../../utils/images';
+import { Icon } from '../Icon/Icon';
+import { useStyles } from './styles';
+
+/**
+ * An image with a disk cache, replaced by `fallbackIcon` if `url` is missing or fails to load.
+ * `size` is thumbnail (192 px), medium (720 px) or full. `style` must give the dimensions.
+ */
+export function RemoteImage({
+  url,
+  size = 'medium',
+  label = '',
+  fallbackIcon = 'image-outline',
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const [failedUrl, setFailedUrl] = useState(null);
+  if (!url || url === failedUrl) {
+    return (
+      <View style={[styles.fallback, style]}>
+        <Icon name={fallbackIcon} size={size === 'thumbnail' ? 18 : 40} />
+      </View>
+    );
+  }
+  return (
+    <Image
+      source={{ uri: getImageUrl(url, size) }}
+      recyclingKey={url}
+      accessibilityLabel={label}
+      onError={() => setFailedUrl(url)}
+      style={style}
+      {...props}
+    />
+  );
+}

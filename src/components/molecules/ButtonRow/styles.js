@@ -1,0 +1,6 @@
+import { createStyles } from '../../../theme';
+
+export const useStyles = createStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', alignSelf: 'stretch', alignItems: 'center', gap: spacing.md },
+  cell: { flex: 1 },
+}));

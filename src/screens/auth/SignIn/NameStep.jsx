@@ -1,0 +1,29 @@
+import { useForm } from 'react-hook-form';
+import { Button, RequestBanner, Text } from '../../../components';
+import { useSubmission } from '../../../utils/http/useSubmission';
+import { useUpdateUserMutation } from '../../../utils/session/api';
+import { DisplayNameField } from '../DisplayNameField';
+
+export function NameStep() {
+  const { control, handleSubmit } = useForm({ defaultValues: { displayName: '' } });
+  const [updateUser] = useUpdateUserMutation();
+  const nameUpdate = useSubmission(handleSubmit((values) => updateUser(values).unwrap()));
+
+  return (
+    <>
+      <Text role="heading" variant="headline">
+        Welcome to Bilberry
+      </Text>
+      <Text color="onSurfaceVariant">
+        What should we call you? Your name appears on your card and on lists you share.
+      </Text>
+      <RequestBanner requests={[nameUpdate]} />
+      <DisplayNameField control={control} onSubmitEditing={() => nameUpdate.submit()} />
+      <Button
+        label="Start shopping"
+        isPending={nameUpdate.isPending}
+        onPress={() => nameUpdate.submit()}
+      />
+    </>
+  );
+}

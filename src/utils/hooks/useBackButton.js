@@ -1,0 +1,12 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useServices } from '../../services/useServices';
+
+/** While `isEnabled`, Android's back button calls `onPress` instead of leaving the screen. */
+export function useBackButton(onPress, isEnabled = true) {
+  const { backButton } = useServices();
+  const handlePress = useEffectEvent(onPress);
+  useEffect(
+    () => (isEnabled ? backButton.subscribe(() => handlePress()) : undefined),
+    [backButton, isEnabled],
+  );
+}

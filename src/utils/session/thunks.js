@@ -1,0 +1,54 @@
+import {
+  selectIsSignedIn,
+  selectToken,
+  sessionExpired,
+  signedIn,
+  signedOut,
+  tokenRestored,
+} from './slice';
+
+export const SESSION_TOKEN_KEY = 'sessionToken';
+const UNREVOKED_TOKEN_KEY = 'unrevokedSessionToken';
+
+/** Reads the token of the persisted user. iOS keeps a token across a reinstall; that one is ignored. */
+export function restoreSession() {
+  return async (dispatch, getState, { secureStorage }) => {
+    if (!selectIsSignedIn(getState())) return;
+    // The read fails on Android if the keystore was reset, as after restoring a backup.
+    const token = await secureStorage.getItem(SESSION_TOKEN_KEY).catch(() => null);
+    dispatch(token ? tokenRestored(token) : sessionExpired());
+  };
+}
+
+export function startSession({ token, user }) {
+  return async (dispatch, getState, { secureStorage }) => {
+    await secureStorage.setItem(SESSION_TOKEN_KEY, token);
+    dispatch(signedIn({ token, user }));
+  };
+}
+
+/** Revokes the session of the last sign-out. Without an answer, the token waits for the next call. */
+export function revokePreviousSession() {
+  return async (dispatch, getState, { http, secureStorage }) => {
+    const token = await secureStorage.getItem(UNREVOKED_TOKEN_KEY);
+    if (!token) return;
+    try {
+      const headers = { Authorization: `Bearer ${token}` };
+      await http.request({ method: 'DELETE', url: '/auth/sessions/current', headers });
+    } catch (error) {
+      if (error.response?.status !== 401) return;
+    }
+    await secureStorage.removeItem(UNREVOKED_TOKEN_KEY);
+  };
+}
+
+/** Erases the user's data from the phone at once, then revokes the session on the server. */
+export function signOut() {
+  return async (dispatch, getState, { secureStorage }) => {
+    const token = selectToken(getState());
+    dispatch(signedOut());
+    if (!token) return;
+    await secureStorage.setItem(UNREVOKED_TOKEN_KEY, token);
+    await dispatch(revokePreviousSession());
+  };
+}
