@@ -1,0 +1,40 @@
+import { createApiClient } from '../apiClient.js';
+import { signInShopper, TEST_LOGINS } from '../shoppers.js';
+import { seedLists } from './lists.js';
+import { seedOffers } from './offers.js';
+import { seedProducts } from './products.js';
+import { seedPurchases } from './purchases.js';
+import { seedQueues } from './queues.js';
+import { seedRecipes } from './recipes.js';
+import { seedRewards } from './rewards.js';
+import { seedStores } from './stores.js';
+
+/**
+ * Publishes the demo chain through the admin API, with dates relative to today. It is idempotent.
+ * Returns the published `{ stores, products }`.
+ */
+export async function seedCatalogue({ urls, apiKeys }) {
+  const admin = createApiClient(urls.api, apiKeys.admin);
+  const [stores, products] = await Promise.all([seedStores({ admin }), seedProducts({ admin })]);
+  await Promise.all([
+    seedOffers({ admin, stores, products }),
+    seedRecipes({ admin }),
+    seedRewards({ admin }),
+  ]);
+  return { stores, products };
+}
+
+/** Creates the test logins and their history, and opens the queues. It runs once per database. */
+export async function seedActivity({ urls, apiKeys }, { stores, products }) {
+  const context = {
+    admin: createApiClient(urls.api, apiKeys.admin),
+    pos: createApiClient(urls.api, apiKeys.pos),
+    anna: await signInShopper(urls, { ...TEST_LOGINS.anna, favouriteStoreId: stores[0].id }),
+    marco: await signInShopper(urls, TEST_LOGINS.marco),
+    stores,
+    products,
+  };
+  await seedQueues(context);
+  await seedPurchases(context);
+  await seedLists(context);
+}
