@@ -18,6 +18,10 @@ export const COMMON_ERRORS = {
     message: ({ keyStoreCode }) => `This API key acts only for storeCode ${keyStoreCode}.`,
   },
   ROUTE_NOT_FOUND: { statusCode: 404, message: 'We could not find what you asked for.' },
+  IDEMPOTENCY_CONFLICT: {
+    statusCode: 409,
+    message: 'That was already sent with different details.',
+  },
   BODY_TOO_LARGE: { statusCode: 413, message: 'That is too large to send.' },
   UNSUPPORTED_MEDIA_TYPE: { statusCode: 415, message: 'We cannot read that kind of file.' },
   RATE_LIMITED: { statusCode: 429, message: 'Too many requests. Wait a moment and try again.' },
