@@ -1,3 +1,5 @@
+import { createDatabase } from '@bilberry/server/src/clients/database.js';
+import { findUserByEmail } from '@bilberry/server/src/features/users/queries.js';
 import { createApiClient } from '../apiClient.js';
 import { signInShopper, TEST_LOGINS } from '../shoppers.js';
 import { seedLists } from './lists.js';
@@ -37,4 +39,22 @@ export async function seedActivity({ urls, apiKeys }, { stores, products }) {
   await seedQueues(context);
   await seedPurchases(context);
   await seedLists(context);
+}
+
+async function hasTestLogin(databaseUrl) {
+  const db = createDatabase(databaseUrl);
+  const users = await Promise.all(
+    Object.values(TEST_LOGINS).map(({ email }) => findUserByEmail(db, email)),
+  );
+  await db.close();
+  return users.some(Boolean);
+}
+
+/**
+ * Republishes the catalogue on every run, because its dates and its image URLs depend on the day
+ * and on this computer's address. Accounts and their data are kept.
+ */
+export async function seedDevDatabase(stack, databaseUrl) {
+  const catalogue = await seedCatalogue(stack);
+  if (!(await hasTestLogin(databaseUrl))) await seedActivity(stack, catalogue);
 }
