@@ -1,10 +1,17 @@
-/** Returns the new row, or undefined if `userId` already has one with `deduplicationKey`. */
-export function insertNotification(db, { userId, kind, deduplicationKey, title, body, path, now }) {
-  return db.queryRow(
-    `INSERT INTO notifications (user_id, kind, deduplication_key, title, body, path, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
-     ON CONFLICT (user_id, deduplication_key) DO NOTHING
-     RETURNING id, kind, title, body, path, created_at`,
-    [userId, kind, deduplicationKey, title, body, path, now],
+/**
+ * Inserts each of `notifications` whose user has none with that `deduplicationKey`, and returns
+ * the ids of the users who received one.
+ */
+export async function insertNotifications(db, { notifications, now }) {
+  const rows = await db.query(
+    `INSERT INTO notifications
+       (user_id, kind, deduplication_key, title, body, path, actor_id, created_at)
+     SELECT *, $2::timestamptz FROM json_to_recordset($1) AS (
+       "userId" uuid, kind text, "deduplicationKey" text, title text, body text, path text,
+       "actorId" uuid)
+     ON CONFLICT (deduplication_key, user_id) DO NOTHING
+     RETURNING user_id`,
+    [JSON.stringify(notifications), now],
   );
+  return rows.map((row) => row.userId);
 }

@@ -1,11 +1,27 @@
-import { insertNotification } from './queries.js';
+import { chunk } from 'es-toolkit/array';
+import { findPreferences } from './preferenceQueries.js';
+import { insertNotifications } from './queries.js';
+
+// Keeps each event within the 8,000 bytes of a PostgreSQL NOTIFY payload.
+const USERS_PER_EVENT = 150;
+
+/** Signals the phones of `userIds` to refetch their inboxes, once `context.db` has committed. */
+export function emitInboxChanged({ db, events }, userIds) {
+  db.runAfterCommit(() => {
+    for (const ids of chunk(userIds, USERS_PER_EVENT)) events.emitToUsers(ids, 'inbox:changed');
+  });
+}
 
 /**
  * Stores `{ userId, kind, deduplicationKey, title, body, path }` in the user's inbox, once per
- * `deduplicationKey`. Inside a transaction, pass `{ ...context, db: transaction }`.
+ * `deduplicationKey`, unless the user has turned `kind` off. The kind 'bookings' has no toggle.
+ * Inside a transaction, pass `{ ...context, db: transaction }`.
  */
-export async function createNotification({ db, clock, events }, notification) {
-  const row = await insertNotification(db, { ...notification, now: clock.now() });
-  if (!row) return;
-  db.runAfterCommit(() => events.emitToUsers([notification.userId], 'notification:created', row));
+export async function createNotification(context, notification) {
+  const { db, clock } = context;
+  const preferences = await findPreferences(db, notification.userId);
+  if (preferences[notification.kind] === false) return;
+
+  const notifications = [notification];
+  emitInboxChanged(context, await insertNotifications(db, { notifications, now: clock.now() }));
 }
