@@ -1,3 +1,11 @@
+CREATE EXTENSION IF NOT EXISTS cube;
+
+-- A position as a point on the unit sphere. The chord between two points is twice the square root
+-- of their haversine, so an index on these points returns stores in haversine order.
+CREATE FUNCTION to_unit_vector(lat double precision, lng double precision) RETURNS cube
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN cube(ARRAY[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
+
 CREATE TABLE stores (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   store_code text NOT NULL UNIQUE,
@@ -18,5 +26,12 @@ CREATE TABLE stores (
   queue_active boolean NOT NULL DEFAULT false,
   queue_slot_capacity integer,
   -- A withdrawn store is hidden from shoppers. Its purchases still refer to it.
-  is_withdrawn boolean NOT NULL DEFAULT false
+  is_withdrawn boolean NOT NULL DEFAULT false,
+  unit_vector cube NOT NULL GENERATED ALWAYS AS (to_unit_vector(lat, lng)) STORED,
+  -- The output of buildStoreSearchFields.
+  search_city text NOT NULL DEFAULT '',
+  locality_words tsvector NOT NULL DEFAULT '',
+  search_words tsvector NOT NULL DEFAULT ''
 );
+CREATE INDEX ON stores USING gist (unit_vector) WHERE NOT is_withdrawn;
+CREATE INDEX ON stores USING gin (search_words) WITH (fastupdate = off) WHERE NOT is_withdrawn;

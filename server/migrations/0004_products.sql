@@ -7,5 +7,10 @@ CREATE TABLE products (
   category text,
   image_url text,
   -- A withdrawn product is hidden from search. List items and promotions still refer to it.
-  is_withdrawn boolean NOT NULL DEFAULT false
+  is_withdrawn boolean NOT NULL DEFAULT false,
+  -- The output of buildProductSearchFields.
+  search_name text COLLATE "C" NOT NULL DEFAULT '',
+  search_words tsvector NOT NULL DEFAULT ''
 );
+CREATE INDEX ON products (search_name) WHERE NOT is_withdrawn;
+CREATE INDEX ON products USING gin (search_words) WHERE NOT is_withdrawn;

@@ -1,1 +1,3 @@
-export const PRODUCT_ERRORS = {};
+export const PRODUCT_ERRORS = {
+  PRODUCT_NOT_FOUND: { statusCode: 404, message: 'We could not find that product.' },
+};

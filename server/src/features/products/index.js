@@ -1,1 +1,4 @@
-export const productsFeature = { routes: [] };
+import { registerProductAdminRoutes } from './adminRoutes.js';
+import { registerProductRoutes } from './routes.js';
+
+export const productsFeature = { routes: [registerProductRoutes, registerProductAdminRoutes] };

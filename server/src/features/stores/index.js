@@ -1,3 +1,4 @@
 import { registerStoreAdminRoutes } from './adminRoutes.js';
+import { registerStoreRoutes } from './routes.js';
 
-export const storesFeature = { routes: [registerStoreAdminRoutes] };
+export const storesFeature = { routes: [registerStoreRoutes, registerStoreAdminRoutes] };
