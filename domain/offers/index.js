@@ -1,1 +1,2 @@
-export {};
+export * from './promotions.js';
+export * from './validity.js';

@@ -1,1 +1,4 @@
-export const reviewsFeature = { routes: [] };
+import { registerReviewAdminRoutes } from './adminRoutes.js';
+import { registerReviewRoutes } from './routes.js';
+
+export const reviewsFeature = { routes: [registerReviewRoutes, registerReviewAdminRoutes] };
