@@ -1,4 +1,5 @@
 import { ApiError } from '../../errors/ApiError.js';
+import { enqueueFlyerNotifications } from '../notifications/triggerService.js';
 import { findPromotionIdsByCode, findStoreIdsByCode } from '../promotions/adminQueries.js';
 import { findOfferViolation } from '../promotions/validation.js';
 import { upsertFlyer } from './queries.js';
@@ -57,6 +58,7 @@ export async function publishFlyer(context, flyer) {
   const record = buildFlyerRecord(flyer, { storeIdsByCode, promotionIdsByCode });
   return db.runTransaction(async (transaction) => {
     const publishedFlyer = await upsertFlyer(transaction, record);
+    await enqueueFlyerNotifications({ ...context, db: transaction }, publishedFlyer.id);
     return publishedFlyer;
   });
 }

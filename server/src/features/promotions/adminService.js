@@ -1,5 +1,6 @@
 import { normalizeEan, normalizeTags } from '@bilberry/domain';
 import { ApiError } from '../../errors/ApiError.js';
+import { enqueueOfferNotifications } from '../notifications/triggerService.js';
 import {
   findProductIdsByEan,
   findPromotionsByCode,
@@ -42,6 +43,7 @@ export async function publishPromotion(context, promotion) {
   return context.db.runTransaction(async (transaction) => {
     const transactionContext = { ...context, db: transaction };
     await upsertPromotions(transaction, [buildPromotionRecord(promotion, references)]);
+    await enqueueOfferNotifications(transactionContext);
     return getPromotion(transactionContext, promotion.promotionCode);
   });
 }
