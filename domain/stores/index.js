@@ -1,1 +1,3 @@
+export * from './distance.js';
+export * from './openingHours.js';
 export * from './storeTime.js';
