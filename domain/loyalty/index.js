@@ -1,1 +1,3 @@
-export {};
+export * from './cards.js';
+export * from './points.js';
+export * from './rewards.js';

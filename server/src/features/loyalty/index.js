@@ -1,1 +1,4 @@
-export const loyaltyFeature = { routes: [] };
+import { registerLoyaltyAdminRoutes } from './adminRoutes.js';
+import { registerLoyaltyRoutes } from './routes.js';
+
+export const loyaltyFeature = { routes: [registerLoyaltyRoutes, registerLoyaltyAdminRoutes] };

@@ -1,1 +1,4 @@
-export const purchasesFeature = { routes: [] };
+import { registerPurchasePosRoutes } from './posRoutes.js';
+import { registerPurchaseRoutes } from './routes.js';
+
+export const purchasesFeature = { routes: [registerPurchaseRoutes, registerPurchasePosRoutes] };

@@ -1,0 +1,94 @@
+import { computeEarnedPoints, normalizeEan, removeDigitSeparators } from '@bilberry/domain';
+import { tzOffset } from '@date-fns/tz';
+import { addMinutes } from 'date-fns/addMinutes';
+import { ApiError } from '../../errors/ApiError.js';
+import { hashWithSecret } from '../../security/tokens.js';
+import { findPointsBalance } from '../loyalty/ledgerQueries.js';
+import { appendLedgerEntry } from '../loyalty/ledgerService.js';
+import { normalizeAmount, sumAmounts } from './amounts.js';
+import { findPurchaseByReceipt, findPurchaseReferences, insertPurchase } from './posQueries.js';
+
+function normalizeLine({ desc, total, ean, qty, discount }) {
+  const normalizedEan = ean && normalizeEan(ean);
+  return {
+    desc,
+    total: normalizeAmount(total),
+    discount: discount && normalizeAmount(discount),
+    qty,
+    ean,
+    ...(normalizedEan && normalizedEan !== ean && { normalizedEan }),
+  };
+}
+
+/** Returns the request in a fixed key order and number format, so that equal content hashes alike. */
+function normalizeReceipt(receipt) {
+  return {
+    storeCode: receipt.storeCode,
+    receiptId: receipt.receiptId,
+    cardNumber: removeDigitSeparators(receipt.cardNumber),
+    at: new Date(receipt.at),
+    amount: normalizeAmount(receipt.amount),
+    points: receipt.points,
+    paymentId: receipt.paymentId,
+    lines: receipt.lines.map(normalizeLine),
+  };
+}
+
+function hashReceipt(config, receipt) {
+  return hashWithSecret(config.SECRET_KEY, JSON.stringify(receipt));
+}
+
+/** Stores `receipt` and awards its points. Returns undefined if its `receiptId` is in use. */
+async function createPurchase(context, receipt, { storeId, timezone, cardId }) {
+  const { db, config } = context;
+  const { at, amount, paymentId, lines } = receipt;
+  const points = receipt.points ?? computeEarnedPoints(amount, config.POINTS_PER_CURRENCY_UNIT);
+  const purchase = await insertPurchase(db, {
+    ...receipt,
+    storeId,
+    cardId,
+    points,
+    contentHash: hashReceipt(config, receipt),
+    storeLocalAt: addMinutes(at, tzOffset(timezone, at)).toISOString(),
+    discount: sumAmounts(lines.map((line) => line.discount ?? '0')),
+  });
+  if (!purchase) return undefined;
+
+  const pointsBalance = await appendLedgerEntry(
+    context,
+    { cardId, kind: 'purchase', referenceId: purchase.id, points },
+    { purchaseId: purchase.id, paymentId, points },
+  );
+  return { id: purchase.id, points, pointsBalance };
+}
+
+async function replayPurchase({ db, config }, receipt, { id, points, cardId, contentHash }) {
+  if (!contentHash.equals(hashReceipt(config, receipt))) {
+    const reason = `${receipt.receiptId} was already sent with other content`;
+    throw new ApiError('IDEMPOTENCY_CONFLICT', { parameter: 'receiptId', reason });
+  }
+  return { id, points, pointsBalance: await findPointsBalance(db, cardId), isReplay: true };
+}
+
+/** Records a receipt from the POS, once per `storeCode` and `receiptId`. */
+export async function recordPurchase(context, request) {
+  const receipt = normalizeReceipt(request);
+  const { storeCode, cardNumber } = receipt;
+  const references = await findPurchaseReferences(context.db, receipt);
+  if (!references) {
+    const reason = `must be the code of a store, received ${storeCode}`;
+    throw new ApiError('STORE_NOT_FOUND', { parameter: 'storeCode', reason });
+  }
+
+  if (references.cardId) {
+    const newPurchase = await context.db.runTransaction((db) =>
+      createPurchase({ ...context, db }, receipt, references),
+    );
+    if (newPurchase) return newPurchase;
+  }
+
+  // A replay succeeds even if the card has since been deleted with its account.
+  const storedPurchase = await findPurchaseByReceipt(context.db, receipt);
+  if (!storedPurchase) throw new ApiError('LOYALTY_CARD_NOT_FOUND', { cardNumber });
+  return replayPurchase(context, receipt, storedPurchase);
+}
