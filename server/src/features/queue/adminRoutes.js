@@ -1,0 +1,28 @@
+import { defineObject, EXTERNAL_CODE } from '../../http/schemas.js';
+import { QUEUE_SETTINGS, QUEUE_SETTINGS_INPUT } from './schemas.js';
+import { configureQueue, getQueueSettings } from './settingsService.js';
+
+const STORE_PARAMS = defineObject({ storeCode: EXTERNAL_CODE });
+
+export function registerQueueAdminRoutes(app, context) {
+  app.get('/admin/stores/:storeCode/queue', {
+    config: { access: 'admin' },
+    schema: {
+      summary: "Read a store's queue settings",
+      params: STORE_PARAMS,
+      response: { 200: QUEUE_SETTINGS },
+    },
+    handler: (request) => getQueueSettings(context, request.params.storeCode),
+  });
+
+  app.put('/admin/stores/:storeCode/queue', {
+    config: { access: 'admin' },
+    schema: {
+      summary: "Switch a store's queue on or off",
+      params: STORE_PARAMS,
+      body: QUEUE_SETTINGS_INPUT,
+      response: { 200: QUEUE_SETTINGS },
+    },
+    handler: (request) => configureQueue(context, { ...request.body, ...request.params }),
+  });
+}

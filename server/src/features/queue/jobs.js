@@ -1,0 +1,13 @@
+import { subDays } from 'date-fns/subDays';
+import { markOverdueBookings } from './bookingQueries.js';
+import { deleteSlotsBefore } from './slotQueries.js';
+
+const RETENTION_DAYS = 30;
+
+export function markMissedBookings({ db, clock }) {
+  return markOverdueBookings(db, clock.now());
+}
+
+export function purgeQueueSlots({ db, clock }) {
+  return deleteSlotsBefore(db, subDays(clock.now(), RETENTION_DAYS));
+}
