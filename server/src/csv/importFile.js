@@ -1,0 +1,97 @@
+import { acquireLock } from '../clients/database.js';
+import { ApiError } from '../errors/ApiError.js';
+import { readHeader } from './header.js';
+import { readRecords } from './records.js';
+import { createRowParser } from './rows.js';
+
+export const MAX_ROW_COUNT = 1_000_000;
+export const MAX_ERROR_COUNT = 10_000;
+const MAX_BATCH_ROW_COUNT = 1000;
+const MAX_BATCH_LENGTH = 200_000;
+
+/** Rolls back the transaction of a dry run. */
+class DryRunRollback extends Error {}
+
+async function* readBatches(filePath, header) {
+  let batch = [];
+  let batchLength = 0;
+  for await (const record of readRecords(filePath, header)) {
+    batch.push(record);
+    batchLength += record.length;
+    if (batch.length === MAX_BATCH_ROW_COUNT || batchLength > MAX_BATCH_LENGTH) {
+      yield batch;
+      batch = [];
+      batchLength = 0;
+    }
+  }
+  yield batch;
+}
+
+/** Reads the whole file, so that a malformed or oversized one is refused before any write. */
+async function assertReadable(filePath, header) {
+  let rowCount = 0;
+  for await (const records of readBatches(filePath, header)) {
+    rowCount += records.length;
+    if (rowCount > MAX_ROW_COUNT) {
+      throw new ApiError('CSV_TOO_MANY_ROWS', { maxRowCount: MAX_ROW_COUNT });
+    }
+  }
+}
+
+function describeRowError(error, columns) {
+  const { parameter, reason } = error.details ?? {};
+  const columnName = columns[parameter?.split('.')[0]]?.name ?? null;
+  return { columnName, message: reason ? `${columnName ?? parameter} ${reason}` : error.message };
+}
+
+/** Saves the valid `records` and returns an error for each of the others. */
+async function importBatch(context, { records, parseRow, format, query }) {
+  const errors = [];
+  function collectRowError(lineNumber, convert) {
+    try {
+      return [convert()];
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      errors.push({ lineNumber, ...describeRowError(error, format.columns) });
+      return [];
+    }
+  }
+
+  const entries = records.flatMap((record) =>
+    collectRowError(record.lineNumber, () => [record.lineNumber, parseRow(record)]),
+  );
+  const rows = entries.map(([, row]) => row);
+  const mapRows = (convertRow) =>
+    entries.flatMap(([lineNumber, row]) => collectRowError(lineNumber, () => convertRow(row)));
+  if (rows.length > 0) await format.saveRows(context, { rows, mapRows, query });
+  return errors.sort((first, second) => first.lineNumber - second.lineNumber);
+}
+
+/** Stores the valid rows of the CSV file at `filePath` in one transaction and returns the report. */
+export async function importFile(context, { filePath, format, query }) {
+  const header = await readHeader(filePath, format.columns);
+  await assertReadable(filePath, header);
+
+  const parseRow = createRowParser(header, format);
+  const report = { importedCount: 0, rejectedCount: 0, errors: [] };
+  const ignoredColumns = header.cells.filter((cell, index) => cell && !header.fields[index]);
+  if (ignoredColumns.length > 0) report.ignoredColumns = ignoredColumns;
+
+  async function importBatches(db) {
+    // Two files that list the same keys in a different order would deadlock.
+    await acquireLock(db, format.url);
+    for await (const records of readBatches(filePath, header)) {
+      const errors = await importBatch({ ...context, db }, { records, parseRow, format, query });
+      report.importedCount += records.length - errors.length;
+      report.rejectedCount += errors.length;
+      report.errors.push(...errors.slice(0, MAX_ERROR_COUNT - report.errors.length));
+    }
+    if (query.dryRun) throw new DryRunRollback();
+    await format.finishImport?.({ ...context, db });
+  }
+
+  await context.db.runTransaction(importBatches).catch((error) => {
+    if (!(error instanceof DryRunRollback)) throw error;
+  });
+  return report;
+}
