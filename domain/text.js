@@ -19,6 +19,11 @@ export function splitSingularWords(text) {
   return splitWords(text).map((word) => pluralize.singular(word) || word);
 }
 
+/** Returns the normalised `word` with its singular and plural, without repeats. */
+export function listWordForms(word) {
+  return [...new Set([word, pluralize.singular(word) || word, pluralize.plural(word)])];
+}
+
 /** Returns true if each word of `phrase` is a word of `text`, ignoring case, accents and plurals. */
 export function containsWords(text, phrase) {
   const textWords = splitSingularWords(text);

@@ -8,9 +8,10 @@ CREATE TABLE products (
   image_url text,
   -- A withdrawn product is hidden from search. List items and promotions still refer to it.
   is_withdrawn boolean NOT NULL DEFAULT false,
-  -- The output of buildProductSearchFields.
-  search_name text COLLATE "C" NOT NULL DEFAULT '',
-  search_words tsvector NOT NULL DEFAULT ''
+  -- The output of buildSearchKeys.
+  search_keys tsvector NOT NULL DEFAULT ''
 );
-CREATE INDEX ON products (search_name) WHERE NOT is_withdrawn;
-CREATE INDEX ON products USING gin (search_words) WHERE NOT is_withdrawn;
+CREATE INDEX ON products USING gin (search_keys) WITH (fastupdate = off) WHERE NOT is_withdrawn;
+
+-- Every word that a name or brand has had. Typos are corrected against it.
+CREATE TABLE product_words (word text COLLATE "C" PRIMARY KEY);

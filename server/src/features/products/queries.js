@@ -10,24 +10,30 @@ export function listProductsByEans(db, eans) {
   return db.query(`SELECT ${PRODUCT_COLUMNS} FROM products WHERE ean = ANY($1)`, [eans]);
 }
 
-export function listMatchingProducts(db, { prefixQuery, limit }) {
-  return db.query(
-    `SELECT ${PRODUCT_COLUMNS} FROM products
-     WHERE search_words @@ $1::tsquery AND NOT is_withdrawn
-     ORDER BY length(search_name), search_name LIMIT $2`,
-    [prefixQuery, limit],
+export function listProducts(db, { after, limit }) {
+  return db.query(`SELECT ${PRODUCT_COLUMNS} FROM products WHERE ean > $1 ORDER BY ean LIMIT $2`, [
+    after?.ean ?? '',
+    limit,
+  ]);
+}
+
+/** Leaves the rows of unchanged products alone, which are most rows of a repeated import. */
+export async function upsertProducts(db, products) {
+  await db.query(
+    `INSERT INTO products AS stored (ean, name, brand, category, image_url, search_keys)
+     SELECT * FROM json_to_recordset($1) AS product (ean text, name text, brand text,
+       category text, "imageUrl" text, "searchKeys" tsvector)
+     ON CONFLICT (ean) DO UPDATE SET
+       name = excluded.name, brand = excluded.brand, category = excluded.category,
+       image_url = excluded.image_url, search_keys = excluded.search_keys, is_withdrawn = false
+     WHERE stored.is_withdrawn
+       OR (stored.name, stored.brand, stored.category, stored.image_url, stored.search_keys)
+         IS DISTINCT FROM
+         (excluded.name, excluded.brand, excluded.category, excluded.image_url, excluded.search_keys)`,
+    [JSON.stringify(products)],
   );
 }
 
-export async function upsertProducts(db, products) {
-  await db.query(
-    `INSERT INTO products (ean, name, brand, category, image_url, search_name, search_words)
-     SELECT * FROM json_to_recordset($1) AS product (ean text, name text, brand text,
-       category text, "imageUrl" text, "searchName" text, "searchWords" tsvector)
-     ON CONFLICT (ean) DO UPDATE SET
-       name = excluded.name, brand = excluded.brand, category = excluded.category,
-       image_url = excluded.image_url, search_name = excluded.search_name,
-       search_words = excluded.search_words, is_withdrawn = false`,
-    [JSON.stringify(products)],
-  );
+export function markProductWithdrawn(db, ean) {
+  return db.queryRow('UPDATE products SET is_withdrawn = true WHERE ean = $1 RETURNING id', [ean]);
 }

@@ -1,7 +1,8 @@
 import { ApiError } from '../../errors/ApiError.js';
 import { defineArray, defineObject, defineText } from '../../http/schemas.js';
 import { EAN_INPUT, PRODUCT } from './schemas.js';
-import { getProductByEan, searchProducts } from './service.js';
+import { searchProducts } from './searchService.js';
+import { getProductByEan } from './service.js';
 
 export function registerProductRoutes(app, context) {
   app.get('/products', {

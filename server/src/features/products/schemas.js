@@ -9,13 +9,15 @@ import {
   UUID,
 } from '../../http/schemas.js';
 
+export const MAX_CATEGORY_LENGTH = 120;
+
 export const EAN_INPUT = defineNonBlankText(64);
 
 export const PRODUCT_INPUT = defineObject(
   { name: defineNonBlankText(300) },
   {
-    brand: allowNull(defineText(300)),
-    category: allowNull(defineText(120)),
+    brand: allowNull(defineText(500)),
+    category: allowNull(defineText(MAX_CATEGORY_LENGTH)),
     imageUrl: allowNull(HTTP_URL),
   },
 );

@@ -1,29 +1,47 @@
-import { normalizeEan, normalizeText, splitWords } from '@bilberry/domain';
-import { buildPrefixQuery, buildWordVector } from '../../clients/textSearch.js';
+import { normalizeEan } from '@bilberry/domain';
+import { uniq } from 'es-toolkit/array';
+import { acquireLock } from '../../clients/database.js';
 import { ApiError } from '../../errors/ApiError.js';
-import { findProductByEan, listMatchingProducts, upsertProducts } from './queries.js';
+import { findProductByEan, upsertProducts } from './queries.js';
+import { buildSearchKeys, splitSearchWords } from './searchKeys.js';
+import { insertProductWords } from './searchQueries.js';
 
+/** Returns the product with the barcode `code`, or throws if it is unknown or withdrawn. */
 export async function getProductByEan({ db }, code) {
   const product = await findProductByEan(db, normalizeEan(code));
   if (!product || product.isWithdrawn) throw new ApiError('PRODUCT_NOT_FOUND', { ean: code });
   return product;
 }
 
-export async function searchProducts({ db }, query) {
-  const words = splitWords(query);
-  if (words.length === 0) return [];
-  return listMatchingProducts(db, { prefixQuery: buildPrefixQuery(words), limit: 20 });
+/** Makes other writers of products wait until `transaction` ends. */
+export function lockProducts(transaction) {
+  return acquireLock(transaction, 'products');
 }
 
-export async function publishProduct({ db }, product) {
-  const ean = normalizeEan(product.ean);
-  if (!ean) {
-    const reason = `must be an EAN-8, EAN-13 or UPC-A code, received ${product.ean}`;
-    throw new ApiError('INVALID_REQUEST', { parameter: 'ean', reason });
-  }
-  const brand = product.brand ?? '';
-  const searchName = normalizeText(product.name);
-  const searchWords = buildWordVector(splitWords(`${product.name} ${brand}`));
-  await upsertProducts(db, [{ ...product, ean, brand, searchName, searchWords }]);
-  return findProductByEan(db, ean);
+/** Creates or replaces `products` and indexes them. The caller has called `lockProducts`. */
+export async function saveProducts(transaction, products) {
+  const words = [];
+  const rows = products.map(({ ean, name, brand, category, imageUrl }) => {
+    const nameWords = splitSearchWords(name);
+    const brandWords = splitSearchWords(brand ?? '');
+    words.push(...nameWords, ...brandWords);
+    return {
+      ean,
+      name: name.trim(),
+      brand: brand?.trim() ?? '',
+      category: category?.trim() || null,
+      imageUrl,
+      searchKeys: buildSearchKeys({ nameWords, brandWords }),
+    };
+  });
+  await upsertProducts(transaction, rows);
+  await insertProductWords(transaction, uniq(words));
+}
+
+export function publishProduct({ db }, product) {
+  return db.runTransaction(async (transaction) => {
+    await lockProducts(transaction);
+    await saveProducts(transaction, [product]);
+    return findProductByEan(transaction, product.ean);
+  });
 }

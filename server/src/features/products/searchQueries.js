@@ -1,0 +1,48 @@
+// OFFSET 0 keeps a subquery from being merged into the join. Each tsquery then reads the index in
+// turn, and those that follow a full page never run.
+
+/** Returns the matches of the first of `rankedQueries`, then of the next, up to `limit`. */
+export function listRankedProducts(db, { rankedQueries, limit }) {
+  return db.query(
+    `SELECT product.*, rank
+     FROM unnest($1::tsquery[]) WITH ORDINALITY AS queries (query, rank),
+       LATERAL (SELECT id, ean, name, brand, category, image_url FROM products
+                WHERE search_keys @@ query AND NOT is_withdrawn
+                  AND NOT search_keys @@ ANY(($1::tsquery[])[:rank - 1])
+                OFFSET 0) AS product
+     LIMIT $2`,
+    [rankedQueries, limit],
+  );
+}
+
+/** Returns the first `limit` categorised matches of each list in `queryLists`, with `listIndex`. */
+export function listCategorisedProducts(db, { queryLists, limit }) {
+  return db.query(
+    `SELECT list_number - 1 AS list_index, matches.*
+     FROM json_array_elements($1) WITH ORDINALITY AS lists (queries, list_number),
+       LATERAL (SELECT product.*
+                FROM json_array_elements_text(queries) AS query,
+                  LATERAL (SELECT name, category, image_url FROM products
+                           WHERE search_keys @@ query::tsquery AND NOT is_withdrawn
+                             AND category IS NOT NULL
+                           OFFSET 0) AS product
+                LIMIT $2) AS matches`,
+    [JSON.stringify(queryLists), limit],
+  );
+}
+
+/** Returns those of `prefixes` with which a word of the catalogue starts. */
+export async function listKnownPrefixes(db, prefixes) {
+  const rows = await db.query(
+    `SELECT prefix FROM string_to_table($1, ' ') AS prefix
+     WHERE starts_with((SELECT min(word) FROM product_words WHERE word >= prefix), prefix)`,
+    [prefixes.join(' ')],
+  );
+  return rows.map(({ prefix }) => prefix);
+}
+
+export async function insertProductWords(db, words) {
+  await db.query('INSERT INTO product_words SELECT unnest($1::text[]) ON CONFLICT DO NOTHING', [
+    words,
+  ]);
+}

@@ -1,0 +1,59 @@
+import { normalizeEan } from '@bilberry/domain';
+import { intersection, sortBy, uniq, uniqBy } from 'es-toolkit/array';
+import { findProductByEan } from './queries.js';
+import { buildRankedQueries, isSignificantWord, splitSearchWords } from './searchKeys.js';
+import { listKnownPrefixes, listRankedProducts } from './searchQueries.js';
+import { listSingleEdits } from './typos.js';
+
+const PAGE_SIZE = 20;
+const MAX_QUERY_WORD_COUNT = 10;
+const MIN_CORRECTABLE_LENGTH = 4;
+// A word this long is rarely one letter away from a word with another meaning.
+const MIN_DISTINCTIVE_LENGTH = 7;
+
+async function findProducts(db, terms) {
+  const rankedQueries = buildRankedQueries(terms);
+  const products = await listRankedProducts(db, { rankedQueries, limit: PAGE_SIZE });
+  return sortBy(products, ['rank', ({ name }) => name.length, 'ean']);
+}
+
+function listCandidateSpellings(word) {
+  const isCorrectable = word.length >= MIN_CORRECTABLE_LENGTH && isSignificantWord(word);
+  return isCorrectable ? listSingleEdits(word) : [word];
+}
+
+/** Corrects the words that the catalogue lacks or, if it has them all, any of `words`. */
+async function findCorrectedProducts(db, words) {
+  const candidateLists = words.map(listCandidateSpellings);
+  const knownPrefixes = await listKnownPrefixes(db, uniq(candidateLists.flat()));
+  const isKnown = (word) => knownPrefixes.includes(word);
+  const hasUnknownWord = !words.every(isKnown);
+  const terms = words.map((word, index) =>
+    hasUnknownWord && isKnown(word) ? [word] : intersection(candidateLists[index], knownPrefixes),
+  );
+  return terms.some((spellings) => spellings.length === 0) ? [] : findProducts(db, terms);
+}
+
+/** A few matches of one long word may be products whose names have the same typo. */
+function isTypoLikely(words, matchCount) {
+  if (matchCount === 0) return true;
+  return matchCount < PAGE_SIZE && words.length === 1 && words[0].length >= MIN_DISTINCTIVE_LENGTH;
+}
+
+/** Finds products by barcode, or by word prefixes of name and brand with at most one typo. */
+export async function searchProducts({ db }, query) {
+  const ean = normalizeEan(query.trim());
+  if (ean) {
+    const product = await findProductByEan(db, ean);
+    return product && !product.isWithdrawn ? [product] : [];
+  }
+
+  const words = uniq(splitSearchWords(query)).slice(0, MAX_QUERY_WORD_COUNT);
+  if (words.length === 0) return [];
+  const terms = words.map((word) => [word]);
+  const products = await findProducts(db, terms);
+  if (!isTypoLikely(words, products.length)) return products;
+
+  const correctedProducts = await findCorrectedProducts(db, words);
+  return uniqBy([...products, ...correctedProducts], ({ id }) => id).slice(0, PAGE_SIZE);
+}
