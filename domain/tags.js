@@ -20,6 +20,14 @@ export const TASTE_TAGS = [
   'dessert',
 ];
 
+/** The tags that rule food out. The other tags say what a shopper likes. */
+export const DIETARY_TAGS = ['vegetarian', 'vegan', 'gluten-free', 'dairy-free'];
+
+/** Returns `tags` with those that follow from them: vegan food is vegetarian and dairy-free. */
+export function addImpliedTags(tags) {
+  return tags.includes('vegan') ? [...new Set([...tags, 'vegetarian', 'dairy-free'])] : tags;
+}
+
 /** Returns `tags` in their stored form, such as 'gluten-free', without duplicates. */
 export function normalizeTags(tags) {
   return [...new Set(tags.map((tag) => splitWords(tag).join('-')).filter(Boolean))];
