@@ -1,1 +1,3 @@
-export const cookbooksFeature = { routes: [] };
+import { registerCookbookRoutes } from './routes.js';
+
+export const cookbooksFeature = { routes: [registerCookbookRoutes] };
