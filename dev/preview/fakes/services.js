@@ -42,7 +42,7 @@ export function createFakeServices({ device, apiUrl, http, socket, storage }) {
     location: createFakeLocation(device),
     MapView: createFakeMapView(device),
     network: createFakeNetwork(device),
-    push: createFakePushService(device),
+    push: createFakePushService(device, storage),
     secureStorage: createFakeSecureStorage(storage),
     sharing: {
       shareText: createRecorder('shareText'),
