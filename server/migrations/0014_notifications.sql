@@ -49,10 +49,10 @@ CREATE TABLE sent_offers (
 
 -- The flyers and special days that the subscribers of a store have been notified of.
 CREATE TABLE sent_store_news (
-  store_id uuid REFERENCES stores,
-  news_key text,
-  expires_on date NOT NULL,
-  PRIMARY KEY (store_id, news_key)
+  store_id uuid PRIMARY KEY REFERENCES stores,
+  flyer_ids uuid[] NOT NULL,
+  -- The text of the hours by date, such as { "2027-12-25": "closed" }.
+  special_hours jsonb NOT NULL
 );
 
 CREATE TABLE announcements (

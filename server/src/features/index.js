@@ -1,4 +1,5 @@
 import { accountFeature } from './account/index.js';
+import { announcementsFeature } from './announcements/index.js';
 import { attemptsFeature } from './attempts/index.js';
 import { authFeature } from './auth/index.js';
 import { cookbooksFeature } from './cookbooks/index.js';
@@ -30,6 +31,7 @@ import { walletFeature } from './wallet/index.js';
  */
 export const FEATURES = [
   accountFeature,
+  announcementsFeature,
   attemptsFeature,
   authFeature,
   cookbooksFeature,

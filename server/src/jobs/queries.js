@@ -10,3 +10,23 @@ export async function enqueueJob(db, { name, payload = {}, runAt, jobKey }) {
     [name, JSON.stringify(payload), runAt, jobKey],
   );
 }
+
+/**
+ * Enqueues `jobs`, each with the parameters of `enqueueJob`, in one statement. They have a lower
+ * priority, so that thousands of them do not delay other jobs.
+ */
+export async function enqueueBulkJobs(db, jobs) {
+  const specs = jobs.map(({ name, payload, runAt, jobKey }) => ({
+    identifier: name,
+    payload,
+    run_at: runAt,
+    job_key: jobKey,
+    priority: 1,
+  }));
+  await db.query(
+    `SELECT FROM graphile_worker.add_jobs(
+       ARRAY(SELECT json_populate_recordset(NULL::graphile_worker.job_spec, $1)),
+       job_key_preserve_run_at := true)`,
+    [JSON.stringify(specs)],
+  );
+}

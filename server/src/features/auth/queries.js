@@ -23,6 +23,10 @@ export async function deleteChallenge(db, id) {
   await db.query('DELETE FROM sign_in_challenges WHERE id = $1', [id]);
 }
 
+export async function deleteChallengesByEmail(db, email) {
+  await db.query('DELETE FROM sign_in_challenges WHERE email = $1', [email]);
+}
+
 export async function deleteExpiredChallenges(db, now) {
   await db.query('DELETE FROM sign_in_challenges WHERE expires_at <= $1', [now]);
 }
@@ -38,6 +42,12 @@ export async function insertSession(db, { tokenHash, userId, expiresAt }) {
 export function findSession(db, tokenHash) {
   return db.queryRow('SELECT id, user_id, expires_at FROM sessions WHERE token_hash = $1', [
     tokenHash,
+  ]);
+}
+
+export function listSessions(db, userId) {
+  return db.query('SELECT id, expires_at FROM sessions WHERE user_id = $1 ORDER BY expires_at', [
+    userId,
   ]);
 }
 

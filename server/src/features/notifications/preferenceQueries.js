@@ -24,3 +24,20 @@ export function upsertPreferences(db, userId, changes) {
     [userId, ...listToggles({ ...DEFAULT_PREFERENCES, ...changes }), ...listToggles(changes)],
   );
 }
+
+export async function upsertPushToken(db, { sessionId, pushToken }) {
+  await db.query(
+    `INSERT INTO push_tokens (session_id, push_token)
+     SELECT id, $2 FROM sessions WHERE id = $1 FOR KEY SHARE
+     ON CONFLICT (session_id) DO UPDATE SET push_token = $2`,
+    [sessionId, pushToken],
+  );
+}
+
+export async function listPushTokens(db, userId) {
+  const rows = await db.query(
+    'SELECT push_token FROM push_tokens JOIN sessions ON id = session_id WHERE user_id = $1',
+    [userId],
+  );
+  return rows.map((row) => row.pushToken);
+}

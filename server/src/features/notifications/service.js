@@ -12,16 +12,20 @@ export function emitInboxChanged({ db, events }, userIds) {
   });
 }
 
+/** Stores `notifications` without reading the toggles. Returns the ids of the notified users. */
+export async function storeNotifications(context, notifications) {
+  const now = context.clock.now();
+  const userIds = await insertNotifications(context.db, { notifications, now });
+  emitInboxChanged(context, userIds);
+  return userIds;
+}
+
 /**
  * Stores `{ userId, kind, deduplicationKey, title, body, path }` in the user's inbox, once per
  * `deduplicationKey`, unless the user has turned `kind` off. The kind 'bookings' has no toggle.
  * Inside a transaction, pass `{ ...context, db: transaction }`.
  */
 export async function createNotification(context, notification) {
-  const { db, clock } = context;
-  const preferences = await findPreferences(db, notification.userId);
-  if (preferences[notification.kind] === false) return;
-
-  const notifications = [notification];
-  emitInboxChanged(context, await insertNotifications(db, { notifications, now: clock.now() }));
+  const preferences = await findPreferences(context.db, notification.userId);
+  if (preferences[notification.kind] !== false) await storeNotifications(context, [notification]);
 }

@@ -41,3 +41,12 @@ export function updateUser(db, userId, changes) {
     ],
   );
 }
+
+/** Blocks the creation of rows that refer to the user, until the transaction `db` ends. */
+export function lockUser(db, userId) {
+  return db.queryRow(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR UPDATE`, [userId]);
+}
+
+export async function deleteUser(db, userId) {
+  await db.query('DELETE FROM users WHERE id = $1', [userId]);
+}

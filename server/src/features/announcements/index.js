@@ -1,0 +1,7 @@
+import { registerAnnouncementAdminRoutes } from './adminRoutes.js';
+import { recallAnnouncement, sendAnnouncement } from './jobs.js';
+
+export const announcementsFeature = {
+  routes: [registerAnnouncementAdminRoutes],
+  jobs: { recallAnnouncement, sendAnnouncement },
+};
