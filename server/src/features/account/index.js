@@ -1,1 +1,3 @@
-export const accountFeature = { routes: [] };
+import { registerAccountRoutes } from './routes.js';
+
+export const accountFeature = { routes: [registerAccountRoutes] };

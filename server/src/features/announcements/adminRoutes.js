@@ -3,7 +3,6 @@ import {
   allowNull,
   BOOLEAN,
   CURSOR,
-  defineArray,
   defineCollection,
   defineNonBlankText,
   defineObject,

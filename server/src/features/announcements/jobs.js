@@ -12,7 +12,12 @@ export async function sendAnnouncement(context, { id }) {
   const { title, body, storeCodes } = await findAnnouncement(context.db, id);
   const storeIds = storeCodes && [...(await findStoreIdsByCode(context.db, storeCodes)).values()];
   // The inbox shows the whole text, so it is the subject.
-  const message = { deduplicationKey: getDeduplicationKey(id), title, body, path: '/notifications' };
+  const message = {
+    deduplicationKey: getDeduplicationKey(id),
+    title,
+    body,
+    path: '/notifications',
+  };
 
   await sendInBatches(context, async (batchContext, afterUserId) => {
     const { db, clock } = batchContext;

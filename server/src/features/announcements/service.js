@@ -1,6 +1,6 @@
-import { isEqual } from 'es-toolkit/predicate';
-import { pick } from 'es-toolkit/object';
 import { uniq } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { ApiError } from '../../errors/ApiError.js';
 import { enqueueJob } from '../../jobs/queries.js';
 import { findStoreIdsByCode } from '../promotions/adminQueries.js';

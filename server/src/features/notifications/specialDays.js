@@ -19,6 +19,8 @@ export function getUpcomingSpecialHours(store, today) {
 
 /** Returns the dates whose hours differ from `sentHours`, or none until the first of them is due. */
 export function getDueDates({ upcomingHours, sentHours, today }) {
-  const dates = Object.keys(upcomingHours).filter((date) => upcomingHours[date] !== sentHours[date]);
+  const dates = Object.keys(upcomingHours).filter(
+    (date) => upcomingHours[date] !== sentHours[date],
+  );
   return dates.some((date) => date <= addCalendarDays(today, LEAD_DAYS)) ? dates : [];
 }

@@ -1,0 +1,48 @@
+import { deleteChallengesByEmail, listSessions } from '../auth/queries.js';
+import { deleteLoyaltyData, exportLoyaltyData } from '../loyalty/accountService.js';
+import { exportNotificationsData } from '../notifications/accountService.js';
+import { exportPurchasesData } from '../purchases/accountService.js';
+import { deleteQueueData, exportQueueData } from '../queue/accountService.js';
+import { exportReviewsData } from '../reviews/accountService.js';
+import { exportRewardsData } from '../rewards/accountService.js';
+import { deleteUser, findUser, lockUser } from '../users/queries.js';
+
+/** Each is `(db, userId)` and returns properties of the export. */
+const EXPORTERS = [
+  exportLoyaltyData,
+  exportPurchasesData,
+  exportRewardsData,
+  exportQueueData,
+  exportNotificationsData,
+  exportReviewsData,
+];
+
+/** Each is `(context, userId)` and does what ON DELETE CASCADE from the users row does not. */
+const DELETERS = [deleteLoyaltyData, deleteQueueData];
+
+export async function exportAccount({ db, clock }, userId) {
+  const data = {
+    exportedAt: clock.now(),
+    profile: await findUser(db, userId),
+    sessions: await listSessions(db, userId),
+  };
+  for (const exportFeatureData of EXPORTERS) {
+    Object.assign(data, await exportFeatureData(db, userId));
+  }
+  return data;
+}
+
+export async function deleteAccount(context, userId) {
+  await context.db.runTransaction(async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    // A simultaneous request has deleted the account.
+    if (!user) return;
+
+    for (const deleteFeatureData of DELETERS) {
+      await deleteFeatureData({ ...context, db: transaction }, userId);
+    }
+    await deleteChallengesByEmail(transaction, user.email);
+    await deleteUser(transaction, userId);
+  });
+  context.events.disconnectUser(userId);
+}
