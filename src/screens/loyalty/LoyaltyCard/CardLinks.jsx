@@ -1,0 +1,62 @@
+import { countMissingPoints } from '@bilberry/domain';
+import { useNavigation } from '@react-navigation/native';
+import { Card, Divider, SettingsRow } from '../../../components';
+import { useMoneyFormatter } from '../../../utils/config';
+import { useRedemptions, useRewards } from '../../rewards/api';
+import { usePurchases } from '../../statement/api';
+import { formatPurchaseDay } from '../../statement/formatting';
+import { formatPointsChange } from '../formatting';
+
+function useRewardsHint(pointsBalance) {
+  const { rewards = [] } = useRewards();
+  const { pendingCount } = useRedemptions();
+  if (pendingCount > 0) return `${pendingCount} ready to collect`;
+
+  const redeemableRewards = rewards.filter((reward) => !countMissingPoints(reward, pointsBalance));
+  if (redeemableRewards.length > 0) return `${redeemableRewards.length} within your balance`;
+  return 'See what your points can get you';
+}
+
+function useStatementHint() {
+  const formatAmount = useMoneyFormatter();
+  const lastPurchase = usePurchases().purchases?.[0];
+  if (!lastPurchase) return 'Your receipts and savings';
+  const { storeDate, amount, points } = lastPurchase;
+  return `${formatPurchaseDay(storeDate)} · ${formatAmount(amount)} · ${formatPointsChange(points)}`;
+}
+
+function describeLinkedCards(linkedCardNumbers) {
+  if (!linkedCardNumbers?.length) return 'Link your plastic card and its points';
+  const lastDigits = linkedCardNumbers.map((cardNumber) => cardNumber.slice(-4));
+  return `Linked: card ending ${lastDigits.join(', ')}`;
+}
+
+export function CardLinks({ card }) {
+  const navigation = useNavigation();
+  const rewardsHint = useRewardsHint(card.pointsBalance);
+  const statementHint = useStatementHint();
+  return (
+    <Card isFlush>
+      <SettingsRow
+        icon="gift-outline"
+        title="Rewards"
+        hint={rewardsHint}
+        onPress={() => navigation.navigate('Rewards')}
+      />
+      <Divider />
+      <SettingsRow
+        icon="receipt-outline"
+        title="Statement"
+        hint={statementHint}
+        onPress={() => navigation.navigate('Statement')}
+      />
+      <Divider />
+      <SettingsRow
+        icon="card-outline"
+        title="I already have a card"
+        hint={describeLinkedCards(card.linkedCardNumbers)}
+        onPress={() => navigation.navigate('LinkCard')}
+      />
+    </Card>
+  );
+}

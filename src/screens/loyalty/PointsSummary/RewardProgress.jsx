@@ -1,0 +1,37 @@
+import { countMissingPoints, findNextReward } from '@bilberry/domain';
+import { useNavigation } from '@react-navigation/native';
+import { ProgressBar, Text, Touchable } from '../../../components';
+import { formatNumber } from '../../../utils/formatting';
+import { useRewards } from '../../rewards/api';
+import { useStyles } from './styles';
+
+function describeProgress(rewards, pointsBalance) {
+  const nextReward = findNextReward(rewards, pointsBalance);
+  if (!nextReward) return { fraction: 1, label: 'You have enough for any reward' };
+  const missingPoints = countMissingPoints(nextReward, pointsBalance);
+  return {
+    fraction: pointsBalance / nextReward.pointsCost,
+    label: `${formatNumber(missingPoints)} more for: ${nextReward.name}`,
+  };
+}
+
+export function RewardProgress({ pointsBalance }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { rewards } = useRewards();
+  if (!rewards?.length) return null;
+
+  const { fraction, label } = describeProgress(rewards, pointsBalance);
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => navigation.navigate('Rewards')}
+      style={styles.progress}
+    >
+      <ProgressBar isOnBrand label="Progress to your next reward" fraction={fraction} />
+      <Text variant="caption" color="onBrand" numberOfLines={2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions, View } from 'react-native';
+import { Card, EmptyState, QueryList, RemoteImage, Text } from '../../../components';
+import { formatPoints } from '../../loyalty/formatting';
+import { Affordability } from '../Affordability';
+import { useStyles } from './styles';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
+
+function RewardCard({ reward, card }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Card
+      isFlush
+      onPress={() => navigation.navigate('RewardDetail', { rewardId: reward.id })}
+      style={styles.rewardCard}
+    >
+      <RemoteImage url={reward.imageUrl} fallbackIcon="gift-outline" style={styles.rewardImage} />
+      <View style={styles.rewardBody}>
+        <Text variant="strong" numberOfLines={2}>
+          {reward.name}
+        </Text>
+        <Text variant="label" color="primary" style={styles.rewardCost}>
+          {formatPoints(reward.pointsCost)}
+        </Text>
+        {card && <Affordability reward={reward} pointsBalance={card.pointsBalance} />}
+      </View>
+    </Card>
+  );
+}
+
+export function RewardGrid({ query, rewards, card }) {
+  const styles = useStyles();
+  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  return (
+    <QueryList
+      key={columnCount}
+      query={query}
+      items={rewards}
+      numColumns={columnCount}
+      contentContainerStyle={styles.grid}
+      renderItem={({ item }) => (
+        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+          <RewardCard reward={item} card={card} />
+        </View>
+      )}
+      emptyState={
+        <EmptyState
+          icon="gift-outline"
+          title="No rewards right now"
+          hint="Your points are safe. Check back soon."
+        />
+      }
+    />
+  );
+}
