@@ -1,1 +1,2 @@
-export {};
+export * from './cards.js';
+export * from './payTokens.js';

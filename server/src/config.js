@@ -28,6 +28,8 @@ const ENVIRONMENT_SCHEMA = {
     SIGN_IN_LIMIT_PER_IP_PER_HOUR: { type: 'integer', minimum: 1, default: 600 },
     PAYMENT_GATEWAY_URL: HTTP_URL,
     PAYMENT_GATEWAY_KEY: { type: 'string', minLength: 1 },
+    // The maximum is below the app's 15 s request timeout.
+    PAYMENT_GATEWAY_TIMEOUT_MS: { type: 'integer', minimum: 100, maximum: 12_000, default: 8000 },
     ORDERING_URL: HTTP_URL,
   },
 };

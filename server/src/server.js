@@ -1,6 +1,7 @@
 import { buildApp } from './app.js';
 import { createDatabase } from './clients/database.js';
 import { createMailer } from './clients/mailer.js';
+import { createPaymentGateway } from './clients/paymentGateway.js';
 import { startWorker } from './jobs/worker.js';
 
 const SYSTEM_CLOCK = { now: () => new Date() };
@@ -9,10 +10,11 @@ const SYSTEM_CLOCK = { now: () => new Date() };
 export async function startServer(config) {
   const db = createDatabase(config.DATABASE_URL, { poolSize: config.DATABASE_POOL_SIZE });
   const mailer = createMailer(config);
+  const paymentGateway = createPaymentGateway(config);
   // Fails at once if PostgreSQL is unreachable or the migrations have not been applied.
   await db.query('SELECT FROM users LIMIT 0');
 
-  const app = await buildApp({ config, db, mailer, clock: SYSTEM_CLOCK });
+  const app = await buildApp({ config, db, mailer, paymentGateway, clock: SYSTEM_CLOCK });
   const worker = await startWorker(app.context);
   app.addHook('preClose', () => worker.stop());
   await app.listen({ host: config.HOST, port: config.PORT });

@@ -4,6 +4,7 @@ import { io } from 'socket.io-client';
 import { buildApp } from '../src/app.js';
 import { createDatabase, createPool } from '../src/clients/database.js';
 import { createMailer } from '../src/clients/mailer.js';
+import { createPaymentGateway } from '../src/clients/paymentGateway.js';
 import { loadConfig } from '../src/config.js';
 import { createApiKey } from '../src/features/apiKeys/service.js';
 import { buildWorkerOptions } from '../src/jobs/worker.js';
@@ -44,7 +45,8 @@ export async function startTestServer(settings) {
   });
   const clock = createTestClock();
   const db = createDatabase(database.url, { poolSize: config.DATABASE_POOL_SIZE });
-  const app = await buildApp({ config, db, mailer: createMailer(config), clock });
+  const paymentGateway = createPaymentGateway(config);
+  const app = await buildApp({ config, db, mailer: createMailer(config), paymentGateway, clock });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const workerOptions = { ...buildWorkerOptions(app.context), pgPool: createPool(database.url, 2) };
 

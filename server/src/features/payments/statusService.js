@@ -1,0 +1,38 @@
+import { acquireLock } from '../../clients/database.js';
+import { ApiError } from '../../errors/ApiError.js';
+import { findStoreByCode } from '../stores/queries.js';
+import { findPayment, findPaymentByChargeKey, updatePaymentStatus } from './paymentQueries.js';
+
+/** Returns true if the gateway has approved or declined `charge`, which may be undefined. */
+export function isChargeDecided(charge) {
+  return charge?.status === 'approved' || charge?.status === 'declined';
+}
+
+/**
+ * Calls `runStatements(transactionContext, { storeId, payment })` in a transaction that excludes
+ * other POS requests for `paymentId`. `payment` is undefined if it does not exist yet.
+ */
+export function runPaymentTransaction(context, { storeCode, paymentId }, runStatements) {
+  return context.db.runTransaction(async (transaction) => {
+    const store = await findStoreByCode(transaction, storeCode);
+    if (!store) throw new ApiError('STORE_NOT_FOUND', { storeCode });
+    await acquireLock(transaction, `payment:${store.id}:${paymentId}`);
+    const payment = await findPayment(transaction, { storeId: store.id, paymentId });
+    return runStatements({ ...context, db: transaction }, { storeId: store.id, payment });
+  });
+}
+
+/**
+ * Moves a payment to `status` and tells its shopper, unless another request or a job has moved it
+ * out of `fromStatuses` first. Returns the payment's current row either way.
+ */
+export async function transitionPayment({ db, events }, { chargeKey, fromStatuses, status }) {
+  const payment = await updatePaymentStatus(db, { chargeKey, fromStatuses, status });
+  if (!payment) return findPaymentByChargeKey(db, chargeKey);
+  emitPaymentChanged({ db, events }, payment);
+  return payment;
+}
+
+export function emitPaymentChanged({ db, events }, { userId, status }) {
+  if (userId) db.runAfterCommit(() => events.emitToUsers([userId], 'payment:changed', { status }));
+}
