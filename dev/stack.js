@@ -1,10 +1,14 @@
+import { fileURLToPath } from 'node:url';
 import { createDatabase } from '@bilberry/server/src/clients/database.js';
 import { loadConfig } from '@bilberry/server/src/config.js';
 import { createApiKey } from '@bilberry/server/src/features/apiKeys/service.js';
 import { startServer } from '@bilberry/server/src/server.js';
 import { startMailbox } from './mailbox.js';
+import { startOrderingService } from './orderingService/server.js';
+import { startPaymentGateway } from './paymentGateway/server.js';
 
 const API_KEY_NAME = 'development stack';
+const GATEWAY_STATE_FILE = fileURLToPath(new URL('paymentGateway/state.json', import.meta.url));
 
 export const DEFAULT_PORTS = {
   api: 3000,
@@ -34,6 +38,7 @@ async function rotateApiKeys(databaseUrl) {
 /**
  * Starts the production server on a migrated database, with a local server for each outside
  * system. What a phone needs listens on `listenHost` and is advertised at `publicHost`.
+ * With `persistsGatewayState`, saved cards and charges survive a restart.
  * Returns `{ urls, apiKeys, close }`, where `urls` are on loopback.
  */
 export async function startStack({
@@ -41,6 +46,7 @@ export async function startStack({
   ports,
   listenHost = '127.0.0.1',
   publicHost = '127.0.0.1',
+  persistsGatewayState = false,
   onEmail,
 }) {
   const apiKeys = await rotateApiKeys(databaseUrl);
@@ -50,6 +56,18 @@ export async function startStack({
     mailbox: mailbox.url,
     preview: `http://localhost:${ports.preview}`,
   };
+  const paymentGateway = await startPaymentGateway({
+    port: ports.paymentGateway,
+    listenHost,
+    publicHost,
+    stateFile: persistsGatewayState ? GATEWAY_STATE_FILE : undefined,
+  });
+  const orderingService = await startOrderingService({
+    port: ports.ordering,
+    listenHost,
+    apiUrl: urls.api,
+    apiKey: apiKeys.ordering,
+  });
 
   const app = await startServer(
     loadConfig({
@@ -62,12 +80,14 @@ export async function startStack({
       PORT: ports.api,
       LOG_LEVEL: 'warn',
       CORS_ORIGINS: `${urls.preview},http://127.0.0.1:${ports.preview}`,
+      ORDERING_URL: `http://${publicHost}:${ports.ordering}`,
+      ...paymentGateway.settings,
     }),
   );
 
   async function closeStack() {
     await app.close();
-    await mailbox.close();
+    await Promise.all([mailbox.close(), paymentGateway.close(), orderingService.close()]);
   }
   return { urls, apiKeys, close: closeStack };
 }
