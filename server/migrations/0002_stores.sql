@@ -27,6 +27,8 @@ CREATE TABLE stores (
   queue_slot_capacity integer,
   -- A withdrawn store is hidden from shoppers. Its purchases still refer to it.
   is_withdrawn boolean NOT NULL DEFAULT false,
+  -- Replaced by every update, so that a server process can tell whether its copy is current.
+  revision uuid NOT NULL DEFAULT gen_random_uuid(),
   unit_vector cube NOT NULL GENERATED ALWAYS AS (to_unit_vector(lat, lng)) STORED,
   -- The output of buildStoreSearchFields.
   search_city text NOT NULL DEFAULT '',
@@ -35,3 +37,11 @@ CREATE TABLE stores (
 );
 CREATE INDEX ON stores USING gist (unit_vector) WHERE NOT is_withdrawn;
 CREATE INDEX ON stores USING gin (search_words) WITH (fastupdate = off) WHERE NOT is_withdrawn;
+
+CREATE FUNCTION replace_store_revision() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.revision = gen_random_uuid();
+  RETURN NEW;
+END $$;
+CREATE TRIGGER replace_store_revision BEFORE UPDATE ON stores
+FOR EACH ROW EXECUTE FUNCTION replace_store_revision();

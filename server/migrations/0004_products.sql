@@ -11,7 +11,7 @@ CREATE TABLE products (
   -- The output of buildSearchKeys.
   search_keys tsvector NOT NULL DEFAULT ''
 );
-CREATE INDEX ON products USING gin (search_keys) WITH (fastupdate = off) WHERE NOT is_withdrawn;
+CREATE INDEX products_search_keys ON products USING gin (search_keys) WHERE NOT is_withdrawn;
 
 -- Every word that a name or brand has had. Typos are corrected against it.
 CREATE TABLE product_words (word text COLLATE "C" PRIMARY KEY);

@@ -97,5 +97,8 @@ export function parseDateCell(text, field) {
 
 /** Splits a cell at commas, semicolons, vertical bars and line breaks. */
 export function parseListCell(text) {
-  return uniq(text.split(/[,;|\r\n]/).map((item) => item.trim())).filter(Boolean);
+  return text
+    .split(/[,;|\r\n]/)
+    .map((item) => item.trim())
+    .filter(Boolean);
 }

@@ -1,6 +1,7 @@
 import { acquireLock } from '../clients/database.js';
 import { ApiError } from '../errors/ApiError.js';
 import { readHeader } from './header.js';
+import { disablePlanCache } from './queries.js';
 import { readRecords } from './records.js';
 import { createRowParser } from './rows.js';
 
@@ -80,14 +81,15 @@ export async function importFile(context, { filePath, format, query }) {
   async function importBatches(db) {
     // Two files that list the same keys in a different order would deadlock.
     await acquireLock(db, format.url);
+    await disablePlanCache(db);
     for await (const records of readBatches(filePath, header)) {
       const errors = await importBatch({ ...context, db }, { records, parseRow, format, query });
       report.importedCount += records.length - errors.length;
       report.rejectedCount += errors.length;
       report.errors.push(...errors.slice(0, MAX_ERROR_COUNT - report.errors.length));
     }
-    if (query.dryRun) throw new DryRunRollback();
     await format.finishImport?.({ ...context, db });
+    if (query.dryRun) throw new DryRunRollback();
   }
 
   await context.db.runTransaction(importBatches).catch((error) => {

@@ -1,9 +1,12 @@
+import { omit } from 'es-toolkit/object';
 import { ApiError } from '../errors/ApiError.js';
 import { InvalidValueError } from '../errors/InvalidValueError.js';
 import { compileValidator, describeValidationError } from '../http/validation.js';
 
 function createCellParser(field, { isRequired, parse, schema }) {
-  const isValid = schema && compileValidator({ schema, httpPart: 'body' });
+  // Ajv refuses a default at the root of a schema.
+  const isValid =
+    schema && compileValidator({ schema: omit(schema, ['default']), httpPart: 'body' });
 
   return function parseCell(cell) {
     if (!cell) {

@@ -1,6 +1,7 @@
 import { parseEanCell } from '../../csv/cells.js';
 import { listProductsByEans } from './queries.js';
 import { PRODUCT_INPUT } from './schemas.js';
+import { flushSearchIndex } from './searchQueries.js';
 import { lockProducts, saveProducts } from './service.js';
 
 const SCHEMAS = PRODUCT_INPUT.properties;
@@ -26,4 +27,5 @@ export const PRODUCT_CSV_FORMAT = {
     imageUrl: { name: 'imageUrl', schema: SCHEMAS.imageUrl },
   },
   saveRows: saveProductRows,
+  finishImport: ({ db }) => flushSearchIndex(db),
 };

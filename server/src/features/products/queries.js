@@ -5,9 +5,14 @@ export function findProductByEan(db, ean) {
   return db.queryRow(`SELECT ${PRODUCT_COLUMNS} FROM products WHERE ean = $1`, [ean]);
 }
 
-/** Returns the products with the normalised `eans`, withdrawn or not, in no particular order. */
+/** Returns the products with the normalised `eans`, withdrawn or not. */
 export function listProductsByEans(db, eans) {
-  return db.query(`SELECT ${PRODUCT_COLUMNS} FROM products WHERE ean = ANY($1)`, [eans]);
+  // With `ean = ANY($1)`, a batch of 1,000 is planned as a scan of the whole table.
+  return db.query(
+    `SELECT product.* FROM unnest($1::text[]) AS requested_ean,
+       LATERAL (SELECT ${PRODUCT_COLUMNS} FROM products WHERE ean = requested_ean LIMIT 1) AS product`,
+    [eans],
+  );
 }
 
 export function listProducts(db, { after, limit }) {

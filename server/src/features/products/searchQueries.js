@@ -46,3 +46,8 @@ export async function insertProductWords(db, words) {
     words,
   ]);
 }
+
+/** Merges the index's list of recent writes, which every search would otherwise scan until a vacuum. */
+export async function flushSearchIndex(db) {
+  await db.query("SELECT gin_clean_pending_list('products_search_keys')");
+}

@@ -8,7 +8,7 @@ import { listSingleEdits } from './typos.js';
 const PAGE_SIZE = 20;
 const MAX_QUERY_WORD_COUNT = 10;
 const MIN_CORRECTABLE_LENGTH = 4;
-// A word this long is rarely one letter away from a word with another meaning.
+// A query this long is rarely one letter away from one with another meaning.
 const MIN_DISTINCTIVE_LENGTH = 7;
 
 async function findProducts(db, terms) {
@@ -34,10 +34,11 @@ async function findCorrectedProducts(db, words) {
   return terms.some((spellings) => spellings.length === 0) ? [] : findProducts(db, terms);
 }
 
-/** A few matches of one long word may be products whose names have the same typo. */
+/** A few matches may be only the products whose names have the same typo. */
 function isTypoLikely(words, matchCount) {
   if (matchCount === 0) return true;
-  return matchCount < PAGE_SIZE && words.length === 1 && words[0].length >= MIN_DISTINCTIVE_LENGTH;
+  const expectedMatchCount = words.length === 1 ? PAGE_SIZE : 2;
+  return matchCount < expectedMatchCount && words.join('').length >= MIN_DISTINCTIVE_LENGTH;
 }
 
 /** Finds products by barcode, or by word prefixes of name and brand with at most one typo. */

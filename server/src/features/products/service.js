@@ -4,7 +4,7 @@ import { acquireLock } from '../../clients/database.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { findProductByEan, upsertProducts } from './queries.js';
 import { buildSearchKeys, splitSearchWords } from './searchKeys.js';
-import { insertProductWords } from './searchQueries.js';
+import { flushSearchIndex, insertProductWords } from './searchQueries.js';
 
 /** Returns the product with the barcode `code`, or throws if it is unknown or withdrawn. */
 export async function getProductByEan({ db }, code) {
@@ -42,6 +42,7 @@ export function publishProduct({ db }, product) {
   return db.runTransaction(async (transaction) => {
     await lockProducts(transaction);
     await saveProducts(transaction, [product]);
+    await flushSearchIndex(transaction);
     return findProductByEan(transaction, product.ean);
   });
 }

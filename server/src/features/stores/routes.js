@@ -1,12 +1,29 @@
-import { defineCollection, defineObject, defineText, UUID } from '../../http/schemas.js';
+import {
+  defineArray,
+  defineCollection,
+  defineObject,
+  defineText,
+  UUID,
+} from '../../http/schemas.js';
+import { FLYER_SUMMARY } from '../flyers/schemas.js';
+import { listCurrentFlyers } from '../flyers/service.js';
 import { STORE, STORE_INPUT } from './schemas.js';
 import { searchStores } from './searchService.js';
 import { getStore } from './service.js';
-import { addUtcOffsets } from './utcOffsets.js';
+import { createStoreJsonLoader } from './storeJsonCache.js';
 
 const { lat, lng } = STORE_INPUT.properties;
+const STORE_DETAIL = defineObject({ ...STORE.properties, flyers: defineArray(FLYER_SUMMARY) });
+const COMMA = Buffer.from(',');
+
+function joinCollection(jsonItems) {
+  const separatedItems = jsonItems.flatMap((json) => [COMMA, json]).slice(1);
+  return Buffer.concat([Buffer.from('{"items":['), ...separatedItems, Buffer.from(']}')]);
+}
 
 export function registerStoreRoutes(app, context) {
+  const loadStoreJson = createStoreJsonLoader(context);
+
   app.get('/stores', {
     config: { access: 'public' },
     schema: {
@@ -16,19 +33,23 @@ export function registerStoreRoutes(app, context) {
       querystring: defineObject({}, { lat, lng, city: defineText(120) }),
       response: { 200: defineCollection(STORE) },
     },
-    handler: async (request) => {
-      const stores = await searchStores(context, request.query);
-      return { items: stores.map((store) => addUtcOffsets(store, context.clock.now())) };
+    handler: async (request, reply) => {
+      const references = await searchStores(context, request.query);
+      const jsonItems = await loadStoreJson(references, reply.compileSerializationSchema(STORE));
+      return reply.type('application/json; charset=utf-8').send(joinCollection(jsonItems));
     },
   });
 
   app.get('/stores/:id', {
     config: { access: 'public' },
     schema: {
-      summary: 'Read a store',
+      summary: 'Read a store with its current flyers',
       params: defineObject({ id: UUID }),
-      response: { 200: STORE },
+      response: { 200: STORE_DETAIL },
     },
-    handler: (request) => getStore(context, request.params.id),
+    handler: async (request) => {
+      const store = await getStore(context, request.params.id);
+      return { ...store, flyers: await listCurrentFlyers(context, store) };
+    },
   });
 }

@@ -12,6 +12,9 @@ import {
   STRING,
   UUID,
 } from '../../http/schemas.js';
+import { MAX_CATEGORY_LENGTH } from '../products/schemas.js';
+
+export const MAX_INTERVALS_PER_DAY = 6;
 
 const OPENING_TIME = { type: 'string', pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' };
 const CLOSING_TIME = { type: 'string', pattern: '^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$' };
@@ -45,7 +48,10 @@ export const STORE_INPUT = defineObject(
     postalCode: allowNull(defineText(20)),
     departments: LABELS,
     services: LABELS,
-    openingHours: defineArray(OPENING_INTERVAL, { maxItems: 42, default: [] }),
+    openingHours: defineArray(OPENING_INTERVAL, {
+      maxItems: 7 * MAX_INTERVALS_PER_DAY,
+      default: [],
+    }),
     specialDays: defineArray(SPECIAL_DAY, { maxItems: 400, default: [] }),
   },
 );
@@ -57,4 +63,10 @@ export const STORE = defineObject({
   queueActive: BOOLEAN,
   categoryOrder: defineArray(STRING),
   utcOffsets: defineArray(defineObject({ from: INSTANT, offsetMinutes: INTEGER })),
+});
+
+export const ADMIN_STORE = defineObject({ ...STORE.properties, isWithdrawn: BOOLEAN });
+
+export const CATEGORY_ORDER = defineObject({
+  categories: defineArray(defineNonBlankText(MAX_CATEGORY_LENGTH), { maxItems: 200 }),
 });

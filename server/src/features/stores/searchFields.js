@@ -1,5 +1,4 @@
 import { splitWords } from '@bilberry/domain';
-import { buildWordVector } from '../../clients/textSearch.js';
 
 const UMLAUT_SPELLINGS = { ä: 'ae', ö: 'oe', ü: 'ue' };
 const SAINT_SPELLINGS = ['st', 'saint', 'sankt'];
@@ -18,7 +17,7 @@ export function buildStoreSearchFields({ name, address, city, postalCode }) {
   const localityWords = [...listSpellings(city), ...postalCodeWords, postalCodeWords.join('')];
   return {
     searchCity: splitWords(city).join(' '),
-    localityWords: buildWordVector(localityWords),
-    searchWords: buildWordVector([...localityWords, ...listSpellings(`${name} ${address}`)]),
+    localityWords: localityWords.join(' '),
+    searchWords: [...localityWords, ...listSpellings(`${name} ${address}`)].join(' '),
   };
 }

@@ -1,12 +1,13 @@
-import { splitWords } from '@bilberry/domain';
-import { buildPrefixQuery } from '../../clients/textSearch.js';
+import {
+  EARTH_RADIUS_KM,
+  MAX_NEARBY_STORE_COUNT,
+  NEARBY_RADIUS_KM,
+  splitWords,
+} from '@bilberry/domain';
 import { ApiError } from '../../errors/ApiError.js';
 import { listMatchingStores, listNearestStores } from './searchQueries.js';
 
-const EARTH_RADIUS_KM = 6371;
-const MAX_DISTANCE_KM = 50;
-const MAX_CHORD_LENGTH = 2 * Math.sin(MAX_DISTANCE_KM / EARTH_RADIUS_KM / 2);
-const MAX_NEAREST_STORE_COUNT = 30;
+const MAX_CHORD_LENGTH = 2 * Math.sin(NEARBY_RADIUS_KM / EARTH_RADIUS_KM / 2);
 const MAX_LOCALITY_STORE_COUNT = 500;
 
 function searchLocality(db, locality) {
@@ -14,12 +15,12 @@ function searchLocality(db, locality) {
   if (words.length === 0) return [];
   return listMatchingStores(db, {
     searchCity: words.join(' '),
-    prefixQuery: buildPrefixQuery(words),
+    prefixQuery: words.map((word) => `${word}:*`).join(' & '),
     limit: MAX_LOCALITY_STORE_COUNT,
   });
 }
 
-/** Finds the stores of the locality `city` or, without it, those nearest to `lat` and `lng`. */
+/** Returns `{ id, revision }` for the stores of `city` or, without it, near `lat` and `lng`. */
 export async function searchStores({ db }, { lat, lng, city }) {
   if (city !== undefined) return searchLocality(db, city);
   if (lat === undefined || lng === undefined) {
@@ -30,6 +31,6 @@ export async function searchStores({ db }, { lat, lng, city }) {
     lat,
     lng,
     maxChordLength: MAX_CHORD_LENGTH,
-    limit: MAX_NEAREST_STORE_COUNT,
+    limit: MAX_NEARBY_STORE_COUNT,
   });
 }
