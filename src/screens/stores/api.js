@@ -1,13 +1,16 @@
 import { api } from '../../utils/http/api';
 import { sendRequest } from '../../utils/http/baseQuery';
-import { BROWSING_CACHE, ESSENTIAL_CACHE } from '../../utils/http/offlineCache';
+import { BROWSING_CACHE, ESSENTIAL_CACHE, listCachedResults } from '../../utils/http/offlineCache';
 import { selectFavouriteStoreId } from './slice';
 
 export const storesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    /** `params` is `{ lat, lng }` or `{ city }`. */
-    searchStores: build.query({
-      query: (params) => ({ url: '/stores', params }),
+    getNearbyStores: build.query({
+      query: ({ lat, lng }) => ({ url: '/stores', params: { lat, lng } }),
+      extraOptions: BROWSING_CACHE,
+    }),
+    getCityStores: build.query({
+      query: (city) => ({ url: '/stores', params: { city } }),
       extraOptions: BROWSING_CACHE,
     }),
     getStore: build.query({
@@ -19,3 +22,17 @@ export const storesApi = api.injectEndpoints({
     }),
   }),
 });
+
+const { getNearbyStores, getCityStores } = storesApi.endpoints;
+
+/** Returns the newest result with stores, for any position. */
+export function selectLastNearbyResult(state) {
+  return listCachedResults(state, [getNearbyStores]).find(({ items }) => items.length > 0);
+}
+
+/** Returns the finder's copy of a store, which has everything but `flyers`. */
+export function selectListedStore(state, storeId) {
+  return listCachedResults(state, [getNearbyStores, getCityStores])
+    .flatMap(({ items }) => items)
+    .find((store) => store.id === storeId);
+}

@@ -20,9 +20,9 @@ function formatInterval({ opens, closes }) {
   return `${formatClockTime(opens)} – ${formatClosingTime(closes)}`;
 }
 
-/** Formats the `[{ opens, closes }]` of one day, one interval per line. */
-export function formatIntervals(intervals) {
-  return intervals.map(formatInterval).join('\n') || 'Closed';
+/** Formats the `[{ opens, closes }]` of one day, joined by `separator`. */
+export function formatIntervals(intervals, separator) {
+  return intervals.map(formatInterval).join(separator) || 'Closed';
 }
 
 function formatNextOpening(store, opensAt, now) {

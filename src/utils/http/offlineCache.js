@@ -1,5 +1,18 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
+import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query/react';
 import { isSessionEnd } from '../session/slice';
+import { api } from './api';
+
+const resultUpdated = createAction('offlineCache/resultUpdated');
+
+/** Returns `{ offlineCache, key, result, receivedAt }` if `action` carries a result to cache. */
+function readCacheWrite(action) {
+  if (resultUpdated.match(action)) return action.payload;
+  const { meta, payload: result } = action;
+  const offlineCache = meta?.requestStatus === 'fulfilled' && meta.baseQueryMeta?.offlineCache;
+  if (!offlineCache) return undefined;
+  return { offlineCache, key: meta.arg.queryCacheKey, result, receivedAt: meta.fulfilledTimeStamp };
+}
 
 function keepFirstPage(data) {
   if (!data?.pageParams) return data;
@@ -12,19 +25,16 @@ function keepFirstPage(data) {
  * their JSON exceeds `maxLength` characters.
  */
 function createCacheSlice(name, maxLength) {
-  function isCacheableResult({ meta }) {
-    return meta?.requestStatus === 'fulfilled' && meta.baseQueryMeta?.offlineCache === name;
-  }
-
-  function storeResult(entries, { payload, meta }) {
-    const key = meta.arg.queryCacheKey;
+  function storeResult(entries, action) {
+    const { offlineCache, key, result, receivedAt } = readCacheWrite(action);
     const oldIndex = entries.findIndex((entry) => entry.key === key);
     if (oldIndex >= 0) entries.splice(oldIndex, 1);
+    if (offlineCache !== name) return;
 
-    const data = keepFirstPage(payload);
+    const data = keepFirstPage(result);
     const { length } = JSON.stringify(data);
     if (length > maxLength) return;
-    entries.unshift({ key, data, length, receivedAt: meta.fulfilledTimeStamp });
+    entries.unshift({ key, data, length, receivedAt });
 
     let totalLength = entries.reduce((sum, entry) => sum + entry.length, 0);
     while (totalLength > maxLength) totalLength -= entries.pop().length;
@@ -40,7 +50,7 @@ function createCacheSlice(name, maxLength) {
     reducers: {},
     extraReducers: (builder) =>
       builder
-        .addMatcher(isCacheableResult, storeResult)
+        .addMatcher((action) => readCacheWrite(action) !== undefined, storeResult)
         .addMatcher(isNotFoundResult, (entries, { meta }) =>
           entries.filter((entry) => entry.key !== meta.arg.queryCacheKey),
         )
@@ -61,4 +71,24 @@ export const BROWSING_CACHE = { offlineCache: browsingCacheSlice.name };
 export function selectCacheEntry(state, key) {
   const hasKey = (entry) => entry.key === key;
   return state.essentialCache.find(hasKey) ?? state.browsingCache.find(hasKey);
+}
+
+/** Returns the results of `endpoints` in the browsing cache, for any arguments, newest first. */
+export function listCachedResults(state, endpoints) {
+  return state.browsingCache
+    .filter(({ key }) => endpoints.some((endpoint) => key.startsWith(`${endpoint.name}(`)))
+    .map((entry) => entry.data);
+}
+
+/**
+ * Returns a thunk that replaces a query's result, in memory and in `cache`, with
+ * `computeResult(cachedResult)`. A write's response then opens offline without a further read.
+ */
+export function updateCachedResult({ endpointName, queryArgs, cache }, computeResult) {
+  return (dispatch, getState) => {
+    const key = defaultSerializeQueryArgs({ endpointName, queryArgs });
+    const result = computeResult(selectCacheEntry(getState(), key)?.data);
+    dispatch(resultUpdated({ ...cache, key, result, receivedAt: Date.now() }));
+    dispatch(api.util.upsertQueryEntries([{ endpointName, arg: queryArgs, value: result }]));
+  };
 }

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useToast } from '../../../components';
+import { useServices } from '../../../services/useServices';
+import { useSubmission } from '../../../utils/http/useSubmission';
+import { selectFavouriteStoreId } from '../slice';
+import { saveFavouriteStore } from '../thunks';
+
+/** `favouriteUpdate.submit(isFavourite)` saves the choice, which shows while it is pending. */
+export function useFavouriteToggle(store) {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const { haptics } = useServices();
+  const savedValue = useSelector((state) => selectFavouriteStoreId(state) === store?.id);
+  const [submittedValue, setSubmittedValue] = useState(false);
+
+  const favouriteUpdate = useSubmission(async (isFavourite) => {
+    setSubmittedValue(isFavourite);
+    haptics.signalSelection();
+    await dispatch(saveFavouriteStore(isFavourite ? store.id : null));
+    showToast({ message: `${store.name} is ${isFavourite ? 'now' : 'no longer'} your favourite.` });
+  });
+
+  return { isFavourite: favouriteUpdate.isPending ? submittedValue : savedValue, favouriteUpdate };
+}

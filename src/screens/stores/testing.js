@@ -1,0 +1,23 @@
+export const RIVERSIDE = {
+  id: 'store-1',
+  storeCode: 'DUB01',
+  name: 'Bilberry Riverside',
+  address: '14 Quay Street',
+  city: 'Dublin',
+  postalCode: null,
+  lat: 53.3472,
+  lng: -6.2592,
+  timezone: 'Europe/Dublin',
+  departments: ['Bakery'],
+  services: ['Parking'],
+  openingHours: [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
+    weekday,
+    opens: '10:00',
+    closes: '21:00',
+  })),
+  specialDays: [],
+  queueActive: false,
+  categoryOrder: [],
+  utcOffsets: [{ from: '2027-01-01T00:00:00.000Z', offsetMinutes: 0 }],
+  flyers: [],
+};
