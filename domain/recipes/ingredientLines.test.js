@@ -23,6 +23,9 @@ const LINES = {
   '0,5 l milk': { name: 'milk', qty: 0.5, maxQty: null, unit: 'l' },
   '2-3 cloves of garlic': { name: 'garlic', qty: 2, maxQty: 3, unit: 'cloves' },
   'Fresh noodles, 150g': { name: 'Fresh noodles', qty: 150, maxQty: null, unit: 'g' },
+  '(optional) 20cl beer': { name: 'beer (optional)', qty: 20, maxQty: null, unit: 'cl' },
+  '**2 tsp** [garam masala](/masala)': { name: 'garam masala', qty: 2, maxQty: null, unit: 'tsp' },
+  '2% milk': { name: '2% milk', qty: null, maxQty: null, unit: null },
   'Flour type 550': { name: 'Flour type 550', qty: null, maxQty: null, unit: null },
   'Pinch of salt': { name: 'Pinch of salt', qty: null, maxQty: null, unit: null },
 };
@@ -46,6 +49,10 @@ test('gives every line that is not blank a name', () => {
 
 test('leaves preparation out of the shopping name', () => {
   assert.equal(getShoppingName('red onions, sliced (optional)'), 'Red onions');
+});
+
+test('leaves a second measure out of the shopping name', () => {
+  assert.equal(getShoppingName('/ ½ cups butter'), 'Butter');
 });
 
 test('skips a leading descriptor in the shopping name', () => {

@@ -13,7 +13,7 @@ const FRACTION_GLYPHS = {
 const MAX_ROUNDING_ERROR = 0.02;
 const FRACTION_TOLERANCE = 0.011;
 // The "(500 g)" of "1 lb (500 g) spaghetti", or the "/ ½ cup" of "100 g / ½ cup butter".
-const LEADING_EQUIVALENT = /^(?:\([^)]*\)|\/[^,(]*)/;
+const LEADING_EQUIVALENT = /^(?:\([^)]*\)|(?:[/+]|or )[^,(]*)/;
 
 function scaleQuantity(quantity, factor) {
   if (!quantity) return null;

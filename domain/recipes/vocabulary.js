@@ -28,13 +28,14 @@ const COLORS = 'red, green, yellow, white, black, brown';
 /** Foods made from what precedes them: chicken stock is stock, and is not chicken. */
 const DERIVED_FOODS = `stock, sauce, paste, puree, powder, oil, vinegar, soup, ketchup, noodle,
   flour, starch, juice, syrup, extract, seed, flake, salt, seasoning, gravy, liqueur, yoghurt, jam,
-  crisp, chip, biscuit, cracker, chocolate, croissant, cake, pie, pizza, bread, tortilla, tea, fat`;
+  crisp, chip, biscuit, cracker, chocolate, croissant, cake, pie, pizza, bread, tortilla, tea, fat,
+  tart, waffle, sandwich, burrito, burger, curry, pesto, granola, drink`;
 
 /** Two words that name something other than either word. */
 const COMPOUNDS = `peanut butter, almond butter, cocoa butter, butter bean, coconut milk,
   almond milk, oat milk, soy milk, condensed milk, evaporated milk, coconut cream, sour cream,
   ice cream, cream cheese, cottage cheese, cream tartar, sweet potato, spring onion, bell pepper,
-  green bean, coffee bean, vanilla bean, cheese cloth, ginger ale, ginger beer`;
+  green bean, baked bean, coffee bean, vanilla bean, cheese cloth, ginger ale, ginger beer`;
 
 const SYNONYMS = {
   aubergine: 'eggplant',
@@ -46,6 +47,7 @@ const SYNONYMS = {
   courgette: 'zucchini',
   jalapeno: 'jalapeno pepper',
   parmesan: 'parmigiano',
+  pasta: 'pasta noodle',
   prawn: 'shrimp',
   'spring onion': 'scallion, green onion',
   stock: 'broth, bouillon',

@@ -1,29 +1,24 @@
 import { collectAvailableKeys, DIETARY_TAGS } from '@bilberry/domain';
 import { partition } from 'es-toolkit/array';
 
-/** Sorts the best result first. */
-function compareResults(first, second) {
-  return (
-    second.matchScore - first.matchScore ||
-    second.matchedCount - first.matchedCount ||
-    second.isTitleMatch - first.isTitleMatch ||
-    second.tagCount - first.tagCount ||
-    second.publicationNumber - first.publicationNumber
-  );
+// Scores have denominators up to 40, so two different scores are at least 1/1560 apart.
+const SCORE_RESOLUTION = 2000;
+
+/**
+ * Packs the sort criteria, most significant first, into one safe integer; higher is better. Each
+ * factor exceeds the range of the next criterion. Comparing numbers avoids an object per recipe.
+ */
+function computeRank(matchScore, matchedCount, isTitleMatch, tagCount, publicationNumber) {
+  let rank = Math.round(matchScore * SCORE_RESOLUTION);
+  rank = rank * 64 + matchedCount;
+  rank = rank * 2 + (isTitleMatch ? 1 : 0);
+  rank = rank * 32 + tagCount;
+  return rank * 2 ** 30 + publicationNumber;
 }
 
-/** Inserts `result` into the sorted `bestResults` if it is among the best `limit`. */
-function keepBestResult(bestResults, result, limit) {
-  if (bestResults.length === limit) {
-    if (compareResults(result, bestResults[limit - 1]) > 0) return;
-    bestResults.pop();
-  }
-  const index = bestResults.findLastIndex((other) => compareResults(other, result) < 0) + 1;
-  bestResults.splice(index, 0, result);
-}
-
-/** Ranks every recipe of `searchIndex` and returns the first `limit` results that follow `after`. */
+/** Ranks every recipe of `searchIndex` and returns the best `limit` results below `after.rank`. */
 export function rankRecipes(searchIndex, { query, tags, availableIngredients, after, limit }) {
+  const { summaries, ingredientCounts, publicationNumbers } = searchIndex;
   const [dietaryTags, preferredTags] = partition(tags, (tag) => DIETARY_TAGS.includes(tag));
   const dietaryTagCounts = searchIndex.countTags(dietaryTags);
   const preferredTagCounts = searchIndex.countTags(preferredTags);
@@ -33,28 +28,29 @@ export function rankRecipes(searchIndex, { query, tags, availableIngredients, af
     collectAvailableKeys(availableIngredients),
   );
 
-  function passesFilters(index) {
-    return (
-      isTextMatch(index) &&
-      dietaryTagCounts[index] === dietaryTags.length &&
-      (preferredTags.length === 0 || preferredTagCounts[index] > 0)
-    );
-  }
+  const results = [];
+  const maxRank = after?.rank ?? Infinity;
+  let minRank = 0;
+  // Newer recipes win ties, so visiting them first raises minRank early.
+  for (let index = summaries.length - 1; index >= 0; index -= 1) {
+    if (summaries[index] === null || !isTextMatch(index)) continue;
+    if (dietaryTagCounts[index] < dietaryTags.length) continue;
+    if (preferredTags.length > 0 && preferredTagCounts[index] === 0) continue;
 
-  const bestResults = [];
-  // Newer recipes win ties, so visiting them first makes most later results fail one comparison.
-  for (let index = searchIndex.entries.length - 1; index >= 0; index -= 1) {
-    const entry = searchIndex.entries[index];
-    if (!entry || !passesFilters(index)) continue;
-    const result = {
-      summary: entry.summary,
-      matchScore: matchedCounts[index] / entry.summary.ingredientCount,
-      matchedCount: matchedCounts[index],
-      isTitleMatch: isTitleMatch(index),
-      tagCount: preferredTagCounts[index],
-      publicationNumber: entry.publicationNumber,
-    };
-    if (!after || compareResults(after, result) < 0) keepBestResult(bestResults, result, limit);
+    const matchedCount = matchedCounts[index];
+    const matchScore = matchedCount / ingredientCounts[index];
+    const rank = computeRank(
+      matchScore,
+      matchedCount,
+      isTitleMatch(index),
+      preferredTagCounts[index],
+      publicationNumbers[index],
+    );
+    if (rank <= minRank || rank >= maxRank) continue;
+
+    results.push({ summary: summaries[index], matchScore, matchedCount, rank });
+    results.sort((first, second) => second.rank - first.rank);
+    if (results.length > limit) minRank = results.pop().rank;
   }
-  return bestResults;
+  return results;
 }

@@ -37,20 +37,26 @@ function addPostings(postingsByKey, keys, posting) {
 
 /**
  * Creates an inverted index of search documents. It only appends: replacing or withdrawing a recipe
- * leaves null at its old index in `entries`. Each count method returns one number per entry.
+ * leaves null at its old index in `summaries`. Each count method returns one number per entry.
  */
 export function createSearchIndex() {
-  const entries = [];
+  const summaries = [];
+  const ingredientCounts = [];
+  const publicationNumbers = [];
   const entryIndexById = new Map();
   const postings = { tags: new Map(), titleWords: new Map(), words: new Map() };
   // A posting here is a slot: entryIndex * SLOTS_PER_RECIPE + ingredientIndex.
   const ingredientPostings = new Map();
+  // One flag per slot. Allocating it for each search would cause frequent full garbage collections.
+  let isCounted = new Uint8Array();
 
   function applyDocument({ recipeId, publicationNumber, document }) {
-    if (entryIndexById.has(recipeId)) entries[entryIndexById.get(recipeId)] = null;
+    if (entryIndexById.has(recipeId)) summaries[entryIndexById.get(recipeId)] = null;
     if (!document) return;
 
-    const entryIndex = entries.push({ publicationNumber, summary: document.summary }) - 1;
+    const entryIndex = summaries.push(document.summary) - 1;
+    ingredientCounts.push(document.summary.ingredientCount);
+    publicationNumbers.push(publicationNumber);
     entryIndexById.set(recipeId, entryIndex);
     for (const field of Object.keys(postings))
       addPostings(postings[field], document[field], entryIndex);
@@ -60,7 +66,7 @@ export function createSearchIndex() {
   }
 
   function countTags(tags) {
-    const counts = new Uint8Array(entries.length);
+    const counts = new Uint8Array(summaries.length);
     for (const tag of tags) {
       for (const entryIndex of postings.tags.get(tag) ?? []) counts[entryIndex] += 1;
     }
@@ -68,8 +74,9 @@ export function createSearchIndex() {
   }
 
   function countAvailableIngredients(availableKeys) {
-    const counts = new Uint8Array(entries.length);
-    const isCounted = new Uint8Array(entries.length * SLOTS_PER_RECIPE);
+    const counts = new Uint8Array(summaries.length);
+    const slotCount = summaries.length * SLOTS_PER_RECIPE;
+    isCounted = isCounted.length === slotCount ? isCounted.fill(0) : new Uint8Array(slotCount);
     for (const key of availableKeys) {
       for (const slot of ingredientPostings.get(key) ?? []) {
         if (!isCounted[slot]) counts[Math.floor(slot / SLOTS_PER_RECIPE)] += 1;
@@ -82,7 +89,7 @@ export function createSearchIndex() {
   /** Returns `isMatch(entryIndex)`: each word of `query` starts a word of `field` or is its plural. */
   function matchWords(field, query) {
     const queryWords = [...new Set(splitWords(query))];
-    const counts = new Uint8Array(entries.length);
+    const counts = new Uint8Array(summaries.length);
     queryWords.forEach((queryWord, wordIndex) => {
       const [singularWord] = splitSingularWords(queryWord);
       postings[field].forEach((entryIndexes, word) => {
@@ -95,5 +102,13 @@ export function createSearchIndex() {
     return (entryIndex) => counts[entryIndex] === queryWords.length;
   }
 
-  return { entries, applyDocument, countTags, countAvailableIngredients, matchWords };
+  return {
+    summaries,
+    ingredientCounts,
+    publicationNumbers,
+    applyDocument,
+    countTags,
+    countAvailableIngredients,
+    matchWords,
+  };
 }

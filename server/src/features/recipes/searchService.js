@@ -1,22 +1,13 @@
 import { normalizeTags } from '@bilberry/domain';
 import { createPageLoader } from '../../http/pagination.js';
-import { BOOLEAN, INTEGER, NUMBER } from '../../http/schemas.js';
+import { INTEGER } from '../../http/schemas.js';
 import { rankRecipes } from './ranking.js';
 import { createSearchIndex } from './searchIndex.js';
 import { findLatestRevision, listSearchDocuments } from './searchQueries.js';
 
 const DOCUMENT_BATCH_SIZE = 500;
 
-const loadResultPage = createPageLoader({
-  pageSize: 20,
-  keySchemas: {
-    matchScore: NUMBER,
-    matchedCount: INTEGER,
-    isTitleMatch: BOOLEAN,
-    tagCount: INTEGER,
-    publicationNumber: INTEGER,
-  },
-});
+const loadResultPage = createPageLoader({ pageSize: 20, keySchemas: { rank: INTEGER } });
 
 function splitValues(commaSeparatedValues = '') {
   return commaSeparatedValues.split(',').filter((value) => value.trim() !== '');
