@@ -1,1 +1,9 @@
-export {};
+export * from './aisles.js';
+export * from './changes.js';
+export * from './inviteCodes.js';
+export * from './items.js';
+export * from './limits.js';
+export * from './merge.js';
+export * from './nameMatcher.js';
+export * from './offers.js';
+export * from './receipts.js';

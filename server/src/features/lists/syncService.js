@@ -1,0 +1,51 @@
+import { mergeListChanges } from '@bilberry/domain';
+import { enqueueListNotification } from '../notifications/triggerService.js';
+import { resolveChanges } from './changeService.js';
+import { listDeletedItems, upsertItems } from './itemQueries.js';
+import { findListVersion } from './queries.js';
+import { emitListChange, getList, runListTransaction } from './service.js';
+
+/** Returns the list, or undefined if the caller already has its current version. */
+async function pollList(context, { listId, userId, version, updatedAt }) {
+  const current = await findListVersion(context.db, { listId, userId });
+  const isUnchanged =
+    current?.version === version &&
+    (!updatedAt || Date.parse(updatedAt) === current.updatedAt.getTime());
+  if (isUnchanged) return undefined;
+  return { ...(await getList(context, { listId, userId })), rejectedChanges: [] };
+}
+
+/** Returns the items of `list` and the deleted items that `changes` refer to. */
+async function loadStoredItems(db, list, changes) {
+  const listedIds = new Set(list.items.map((item) => item.id));
+  const itemIds = changes.map((change) => change.id).filter((id) => !listedIds.has(id));
+  if (itemIds.length === 0) return list.items;
+  return [...list.items, ...(await listDeletedItems(db, { listId: list.id, itemIds }))];
+}
+
+async function applyChanges(context, list, { userId: editorId, changes: requestChanges }) {
+  const { db, clock } = context;
+  const now = clock.now();
+  const changes = await resolveChanges(db, requestChanges, list.items);
+  const storedItems = await loadStoredItems(db, list, changes);
+  const { changedItems, ...result } = mergeListChanges(storedItems, changes, { editorId, now });
+  if (changedItems.length === 0) return { ...list, ...result };
+
+  const listId = list.id;
+  const { version, updatedAt } = await upsertItems(db, { listId, items: changedItems, now });
+  if (list.memberCount > 1) await enqueueListNotification(context, { listId, editorId });
+  const memberIds = list.members.map((member) => member.userId);
+  emitListChange(context, memberIds, { listId, version });
+  return { ...list, ...result, version, updatedAt };
+}
+
+/** Merges `request.changes` and returns the list, or undefined if nothing changed on either side. */
+export async function syncList(context, request) {
+  const list =
+    request.changes.length === 0
+      ? await pollList(context, request)
+      : await runListTransaction(context, request, (transactionContext, lockedList) =>
+          applyChanges(transactionContext, lockedList, request),
+        );
+  return list && { ...list, serverTime: context.clock.now() };
+}
