@@ -1,0 +1,54 @@
+import { createNameMatcher } from '@bilberry/domain';
+import { useMemo } from 'react';
+import { ScrollView } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Chip, Text } from '../../../components';
+import { useCachedQuery } from '../../../utils/http/useCachedQuery';
+import { selectUser } from '../../../utils/session/slice';
+import { convertProductToAddition } from '../additions';
+import { listsApi } from '../api';
+import { useStyles } from './styles';
+
+/** Returns the suggested products that are not among `items`, as a product or as free text. */
+function useUnlistedSuggestions(items) {
+  const isEnabled = useSelector((state) => selectUser(state)?.purchaseSuggestionsEnabled);
+  const { data } = useCachedQuery(listsApi.endpoints.getRepurchaseSuggestions, undefined, {
+    skip: !isEnabled,
+  });
+  const findByName = useMemo(
+    () => createNameMatcher(data?.items ?? [], ({ name }) => name),
+    [data],
+  );
+
+  const listedProductIds = items.flatMap(
+    ({ productId, text }) => productId ?? findByName(text).map(({ id }) => id),
+  );
+  return (data?.items ?? []).filter(({ id }) => !listedProductIds.includes(id));
+}
+
+export function RepurchaseChips({ items, onAdd }) {
+  const styles = useStyles();
+  const products = useUnlistedSuggestions(items);
+  if (products.length === 0) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.chipScroller}
+      contentContainerStyle={styles.chips}
+    >
+      <Text variant="caption">Buy again</Text>
+      {products.map((product) => (
+        <Chip
+          key={product.id}
+          icon="add"
+          label={product.name}
+          aria-label={`Buy ${product.name} again`}
+          onPress={() => onAdd(convertProductToAddition(product))}
+        />
+      ))}
+    </ScrollView>
+  );
+}
