@@ -1,12 +1,18 @@
 import { deburr } from 'es-toolkit/string';
 import pluralize from 'pluralize';
 
+const NON_ASCII_RUNS = /[^ -~]+/g;
 const APOSTROPHES = /['’]/g;
 const WORD_SEPARATORS = /[^\p{L}\p{M}\p{N}]+/gu;
 
 /** Returns `text` as lower-case words without accents or punctuation, joined by single spaces. */
 export function normalizeText(text) {
-  return deburr(text.toLowerCase()).replace(APOSTROPHES, '').replace(WORD_SEPARATORS, ' ').trim();
+  return text
+    .toLowerCase()
+    .replace(NON_ASCII_RUNS, deburr)
+    .replace(APOSTROPHES, '')
+    .replace(WORD_SEPARATORS, ' ')
+    .trim();
 }
 
 /** Returns the normalised words of `text`. */

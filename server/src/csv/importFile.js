@@ -1,8 +1,9 @@
+import { Readable } from 'node:stream';
 import { acquireLock } from '../clients/database.js';
 import { ApiError } from '../errors/ApiError.js';
 import { readHeader } from './header.js';
 import { disablePlanCache } from './queries.js';
-import { readRecords } from './records.js';
+import { countFileLineBreaks, readRecords } from './records.js';
 import { createRowParser } from './rows.js';
 
 export const MAX_ROW_COUNT = 1_000_000;
@@ -28,8 +29,9 @@ async function* readBatches(filePath, header) {
   yield batch;
 }
 
-/** Reads the whole file, so that a malformed or oversized one is refused before any write. */
-async function assertReadable(filePath, header) {
+/** Refuses an oversized file before any write. Lines are quicker to count than rows. */
+async function assertRowCount(filePath, header) {
+  if ((await countFileLineBreaks(filePath)) <= MAX_ROW_COUNT) return;
   let rowCount = 0;
   for await (const records of readBatches(filePath, header)) {
     rowCount += records.length;
@@ -71,7 +73,7 @@ async function importBatch(context, { records, parseRow, format, query }) {
 /** Stores the valid rows of the CSV file at `filePath` in one transaction and returns the report. */
 export async function importFile(context, { filePath, format, query }) {
   const header = await readHeader(filePath, format.columns);
-  await assertReadable(filePath, header);
+  await assertRowCount(filePath, header);
 
   const parseRow = createRowParser(header, format);
   const report = { importedCount: 0, rejectedCount: 0, errors: [] };
@@ -82,7 +84,8 @@ export async function importFile(context, { filePath, format, query }) {
     // Two files that list the same keys in a different order would deadlock.
     await acquireLock(db, format.url);
     await disablePlanCache(db);
-    for await (const records of readBatches(filePath, header)) {
+    // The stream reads the next batch while PostgreSQL stores the current one.
+    for await (const records of Readable.from(readBatches(filePath, header))) {
       const errors = await importBatch({ ...context, db }, { records, parseRow, format, query });
       report.importedCount += records.length - errors.length;
       report.rejectedCount += errors.length;

@@ -22,6 +22,10 @@ function countLineBreaks(text) {
   return text.match(LINE_BREAKS)?.length ?? 0;
 }
 
+export function countFileLineBreaks(filePath) {
+  return createReadStream(filePath, 'utf8').reduce((sum, text) => sum + countLineBreaks(text), 0);
+}
+
 /** Yields `{ lineNumber, cells, length }` for each record below `header` that is not blank. */
 export async function* readRecords(filePath, header) {
   const options = { ...PARSER_OPTIONS, delimiter: header.delimiter };

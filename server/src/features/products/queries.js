@@ -5,12 +5,13 @@ export function findProductByEan(db, ean) {
   return db.queryRow(`SELECT ${PRODUCT_COLUMNS} FROM products WHERE ean = $1`, [ean]);
 }
 
-/** Returns the products with the normalised `eans`, withdrawn or not. */
+/** Returns the products with the normalised `eans`, withdrawn or not, in that order. */
 export function listProductsByEans(db, eans) {
   // With `ean = ANY($1)`, a batch of 1,000 is planned as a scan of the whole table.
   return db.query(
-    `SELECT product.* FROM unnest($1::text[]) AS requested_ean,
-       LATERAL (SELECT ${PRODUCT_COLUMNS} FROM products WHERE ean = requested_ean LIMIT 1) AS product`,
+    `SELECT product.* FROM unnest($1::text[]) WITH ORDINALITY AS requested (requested_ean, position),
+       LATERAL (SELECT ${PRODUCT_COLUMNS} FROM products WHERE ean = requested_ean LIMIT 1) AS product
+     ORDER BY position`,
     [eans],
   );
 }

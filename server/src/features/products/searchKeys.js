@@ -2,18 +2,18 @@
 // is the length of that name: "Whole milk" gives 2_whole and 2_milk. A search can therefore ask for
 // the shortest names first and stop when its page is full, without reading every match.
 
-import { listWordForms, splitWords } from '@bilberry/domain';
+import { listWordForms, normalizeText } from '@bilberry/domain';
 import { uniq } from 'es-toolkit/array';
 
 // The last group also holds every longer name.
 const NAME_GROUPS = [1, 2, 3, 4];
 const BRAND_GROUP = 'brand';
 const MIN_SIGNIFICANT_LENGTH = 3;
-const DIGITS_OR_LETTERS = /\d{1,40}|\D{1,40}/gu;
+const DIGITS_OR_LETTERS = /\d{1,40}|[^\d ]{1,40}/gu;
 
 /** Returns the normalised words of `text`. "500g" and "500 g" give the same two words. */
 export function splitSearchWords(text) {
-  return splitWords(text).flatMap((word) => word.match(DIGITS_OR_LETTERS));
+  return normalizeText(text).match(DIGITS_OR_LETTERS) ?? [];
 }
 
 /** Returns false for numbers, units and particles, such as "250", "g" and "of". */

@@ -1,5 +1,5 @@
-import { normalizeEan } from '@bilberry/domain';
-import { intersection, sortBy, uniq, uniqBy } from 'es-toolkit/array';
+import { listWordForms, normalizeEan } from '@bilberry/domain';
+import { intersection, partition, sortBy, uniq, uniqBy } from 'es-toolkit/array';
 import { findProductByEan } from './queries.js';
 import { buildRankedQueries, isSignificantWord, splitSearchWords } from './searchKeys.js';
 import { listKnownPrefixes, listRankedProducts } from './searchQueries.js';
@@ -11,10 +11,18 @@ const MIN_CORRECTABLE_LENGTH = 4;
 // A query this long is rarely one letter away from one with another meaning.
 const MIN_DISTINCTIVE_LENGTH = 7;
 
+/** The last word says what a product is, so "milk" puts "Whole milk" above "Milk chocolate". */
+function sortProducts(products, queryWords) {
+  const rankedProducts = sortBy(products, ['rank', ({ name }) => name.length, 'ean']);
+  return partition(rankedProducts, ({ name }) =>
+    queryWords.includes(splitSearchWords(name).findLast(isSignificantWord)),
+  ).flat();
+}
+
 async function findProducts(db, terms) {
   const rankedQueries = buildRankedQueries(terms);
   const products = await listRankedProducts(db, { rankedQueries, limit: PAGE_SIZE });
-  return sortBy(products, ['rank', ({ name }) => name.length, 'ean']);
+  return sortProducts(products, terms.flat().flatMap(listWordForms));
 }
 
 function listCandidateSpellings(word) {

@@ -1,1 +1,3 @@
-export const suggestionsFeature = { routes: [] };
+import { registerSuggestionRoutes } from './routes.js';
+
+export const suggestionsFeature = { routes: [registerSuggestionRoutes] };
