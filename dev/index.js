@@ -4,6 +4,7 @@ import closeWithGrace from 'close-with-grace';
 import { startPhoneBundler, startPreviewBundler } from './bundlers.js';
 import { extractVerificationCode } from './mailbox.js';
 import { findFreePorts } from './ports.js';
+import { startPosSimulator } from './posSimulator/server.js';
 import { seedDevDatabase } from './seed/index.js';
 import { startStack } from './stack.js';
 import { printSummary } from './summary.js';
@@ -32,6 +33,7 @@ async function startDevelopment() {
     ports,
     listenHost: '0.0.0.0',
     publicHost,
+    persistsGatewayState: true,
     onEmail: printVerificationCode,
   });
 
@@ -46,10 +48,11 @@ async function startDevelopment() {
   });
 
   console.log('Publishing the demo chain…');
-  await seedDevDatabase(stack, databaseUrl);
+  const catalogue = await seedDevDatabase(stack, databaseUrl);
   isSeeded = true;
+  const posSimulator = await startPosSimulator({ ...stack, port: ports.posSimulator, catalogue });
   await printSummary({
-    urls: stack.urls,
+    urls: { ...stack.urls, posSimulator: posSimulator.url },
     apiKeys: stack.apiKeys,
     phoneApiUrl,
     expoUrl: `exp://${publicHost}:${ports.metro}`,
