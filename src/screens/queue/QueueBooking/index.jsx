@@ -1,4 +1,5 @@
 import { getRemainingCapacity } from '@bilberry/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, EmptyState, QueryFallback, Screen, useToast } from '../../../components';
 import { useServices } from '../../../services/useServices';
@@ -9,12 +10,14 @@ import { formatSlotStart } from '../formatting';
 import { SlotPicker } from './SlotPicker';
 
 function SlotsFallback({ query }) {
+  const navigation = useNavigation();
   if (!query.error?.isRetryable) return <QueryFallback query={query} />;
   return (
     <EmptyState
       icon="cloud-offline-outline"
       title="Booking needs a connection"
-      hint="Tickets you already have still open in My bookings."
+      hint="Any ticket you have already booked works without one."
+      action={{ label: 'My bookings', onPress: () => navigation.navigate('Bookings') }}
     />
   );
 }
@@ -39,7 +42,7 @@ export function QueueBooking({ navigation, route }) {
     const booking = await createBooking(body).unwrap();
     haptics.signalSuccess();
     showToast({ message: `Booked for ${formatSlotStart(booking)}.` });
-    navigation.replace('Bookings', { bookingId: booking.id });
+    if (navigation.isFocused()) navigation.replace('Bookings', { bookingId: booking.id });
   });
 
   function selectSlot(slotId) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Badge, Card, Icon, IconTile, Text } from '../../../components';
 import { useNow } from '../../../utils/hooks/useNow';
@@ -7,10 +7,14 @@ import { describeOpeningStatus, formatDistance } from '../formatting';
 import { selectFavouriteStoreId } from '../slice';
 import { useStyles } from './styles';
 
+// On a narrower window, or with large text, the status needs the icon's width.
+const MIN_WIDTH_WITH_ICON = 350;
+
 /** A store's summary, which opens its detail. It shows `store.distanceKm` if there is one. */
 export function StoreCard({ store, showsCity }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const isFavourite = useSelector((state) => selectFavouriteStoreId(state) === store.id);
   const status = describeOpeningStatus(store, useNow());
   const address = showsCity ? `${store.address}, ${store.city}` : store.address;
@@ -30,7 +34,7 @@ export function StoreCard({ store, showsCity }) {
       onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}
       style={styles.card}
     >
-      <IconTile icon="storefront-outline" />
+      {width / fontScale >= MIN_WIDTH_WITH_ICON && <IconTile icon="storefront-outline" />}
       <View style={styles.texts}>
         <View style={styles.nameRow}>
           <Text variant="strong" numberOfLines={2} style={styles.name}>

@@ -25,13 +25,11 @@ export function StoreSummary({ store, now }) {
   return (
     <Card>
       <View style={styles.summary}>
-        <IconTile icon="location-outline" />
+        <IconTile icon="storefront-outline" />
         <View style={styles.summaryTexts}>
-          <Text variant="strong" selectable>
-            {store.address}
-          </Text>
+          <Text variant="subtitle">{store.name}</Text>
           <Text variant="caption" selectable>
-            {[store.city, store.postalCode].filter(Boolean).join(', ')}
+            {[store.address, store.city, store.postalCode].filter(Boolean).join(', ')}
           </Text>
           <View style={styles.summaryBadges}>
             <Badge {...describeOpeningStatus(store, now)} />
@@ -40,10 +38,7 @@ export function StoreSummary({ store, now }) {
         </View>
       </View>
       {store.queueActive && (
-        <Notice
-          icon="people-outline"
-          message="This store is busy. Book a time to skip the queue."
-        />
+        <Notice icon="people-outline" message="Book a time to skip the queue." />
       )}
       <View style={styles.wrappingRow}>
         <Button

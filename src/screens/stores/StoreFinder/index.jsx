@@ -46,6 +46,7 @@ export function StoreFinder() {
   const { position } = location;
   const { query, stores } = useStoreSearch({ city, position });
   const hasCriteria = Boolean(city || position);
+  const hasNoResults = stores ? stores.length === 0 : Boolean(query.error);
 
   function changeView(newView) {
     Keyboard.dismiss();
@@ -96,7 +97,7 @@ export function StoreFinder() {
           value={searchText}
           onChangeText={setSearchText}
         />
-        {hasCriteria && (
+        {hasCriteria && !hasNoResults && (
           <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={changeView} />
         )}
         {!city && position && location.failure && <StalePositionNotice location={location} />}
