@@ -16,6 +16,10 @@ function computeRank(matchScore, matchedCount, isTitleMatch, tagCount, publicati
   return rank * 2 ** 30 + publicationNumber;
 }
 
+function insertSorted(results, result) {
+  results.splice(results.findLastIndex(({ rank }) => rank > result.rank) + 1, 0, result);
+}
+
 /** Ranks every recipe of `searchIndex` and returns the best `limit` results below `after.rank`. */
 export function rankRecipes(searchIndex, { query, tags, availableIngredients, after, limit }) {
   const { summaries, ingredientCounts, publicationNumbers } = searchIndex;
@@ -30,15 +34,16 @@ export function rankRecipes(searchIndex, { query, tags, availableIngredients, af
 
   const results = [];
   const maxRank = after?.rank ?? Infinity;
-  let minRank = 0;
-  // Newer recipes win ties, so visiting them first raises minRank early.
+  let cutoff = { rank: 0, matchScore: 0 };
+  // Newer recipes win ties, so visiting them first raises the cutoff early.
   for (let index = summaries.length - 1; index >= 0; index -= 1) {
+    const matchedCount = matchedCounts[index];
+    const matchScore = matchedCount / ingredientCounts[index];
+    if (matchScore < cutoff.matchScore) continue;
     if (summaries[index] === null || !isTextMatch(index)) continue;
     if (dietaryTagCounts[index] < dietaryTags.length) continue;
     if (preferredTags.length > 0 && preferredTagCounts[index] === 0) continue;
 
-    const matchedCount = matchedCounts[index];
-    const matchScore = matchedCount / ingredientCounts[index];
     const rank = computeRank(
       matchScore,
       matchedCount,
@@ -46,11 +51,10 @@ export function rankRecipes(searchIndex, { query, tags, availableIngredients, af
       preferredTagCounts[index],
       publicationNumbers[index],
     );
-    if (rank <= minRank || rank >= maxRank) continue;
+    if (rank <= cutoff.rank || rank >= maxRank) continue;
 
-    results.push({ summary: summaries[index], matchScore, matchedCount, rank });
-    results.sort((first, second) => second.rank - first.rank);
-    if (results.length > limit) minRank = results.pop().rank;
+    insertSorted(results, { summary: summaries[index], matchScore, matchedCount, rank });
+    if (results.length > limit) cutoff = results.pop();
   }
   return results;
 }

@@ -78,10 +78,10 @@ export function createSearchIndex() {
     const slotCount = summaries.length * SLOTS_PER_RECIPE;
     isCounted = isCounted.length === slotCount ? isCounted.fill(0) : new Uint8Array(slotCount);
     for (const key of availableKeys) {
-      for (const slot of ingredientPostings.get(key) ?? []) {
+      ingredientPostings.get(key)?.forEach((slot) => {
         if (!isCounted[slot]) counts[Math.floor(slot / SLOTS_PER_RECIPE)] += 1;
         isCounted[slot] = 1;
-      }
+      });
     }
     return counts;
   }
