@@ -11,7 +11,7 @@ const FRACTION_GLYPHS = {
   '¾': 3 / 4,
 };
 const MAX_ROUNDING_ERROR = 0.02;
-const FRACTION_TOLERANCE = 0.011;
+const FRACTION_TOLERANCE = 0.006;
 // The "(500 g)" of "1 lb (500 g) spaghetti", or the "/ ½ cup" of "100 g / ½ cup butter".
 const LEADING_EQUIVALENT = /^(?:\([^)]*\)|(?:[/+]|or )[^,(]*)/;
 
@@ -31,12 +31,17 @@ function formatFraction(quantity) {
   return glyph && `${wholePart || ''}${glyph}`;
 }
 
-/** Returns, for example, "600 g", "1½ tsp", "2–3" or ''. `formatNumber` formats decimals. */
-export function formatIngredientAmount({ qty, maxQty, unit }, formatNumber = String) {
-  const range = [qty, maxQty]
+/** Returns "1½" or "2–3", but "1.5" for a metric unit. `formatNumber` formats decimals. */
+export function formatIngredientQuantity({ qty, maxQty, unit }, formatNumber = String) {
+  return [qty, maxQty]
     .filter(Boolean)
-    .map((value) => (!METRIC_UNIT.test(unit) && formatFraction(value)) || formatNumber(value));
-  return [range.join('–'), unit].filter(Boolean).join(' ');
+    .map((value) => (!METRIC_UNIT.test(unit) && formatFraction(value)) || formatNumber(value))
+    .join('–');
+}
+
+/** Returns the quantity with its unit, such as "600 g", or '' if `ingredient` has neither. */
+export function formatIngredientAmount(ingredient, formatNumber) {
+  return `${formatIngredientQuantity(ingredient, formatNumber)} ${ingredient.unit ?? ''}`.trim();
 }
 
 function scaleMeasurements(text, factor) {

@@ -11,8 +11,11 @@ const COMMON_INGREDIENTS = `Eggs, Tomatoes, Pasta, Cheese, Onions, Garlic, Potat
   Pears, Strawberries, Blueberries, Basil, Parsley, Coriander, Olives, Honey, Noodles, Tortillas,
   Coconut milk, Peanut butter, Soy sauce, Stock, Chocolate, Almonds, Walnuts`.split(/,\s+/);
 
-export function isSameIngredient(firstName, secondName) {
-  return splitSingularWords(firstName).join(' ') === splitSingularWords(secondName).join(' ');
+/** Returns `names` without `excludedNames`, ignoring case, accents and plurals. */
+export function excludeIngredients(names, excludedNames) {
+  const getKey = (name) => splitSingularWords(name).join(' ');
+  const excludedKeys = new Set(excludedNames.map(getKey));
+  return names.filter((name) => !excludedKeys.has(getKey(name)));
 }
 
 /** Returns the common ingredients with a word that starts with `query`; all of them for ''. */

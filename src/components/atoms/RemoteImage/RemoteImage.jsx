@@ -8,9 +8,11 @@ import { useStyles } from './styles';
 /**
  * An image with a disk cache, replaced by `fallbackIcon` if `url` is missing or fails to load.
  * `size` is thumbnail (192 px), medium (720 px) or full. `style` must give the dimensions.
+ * `headers` are sent with the request.
  */
 export function RemoteImage({
   url,
+  headers,
   size = 'medium',
   label = '',
   fallbackIcon = 'image-outline',
@@ -28,7 +30,7 @@ export function RemoteImage({
   }
   return (
     <Image
-      source={{ uri: getImageUrl(url, size) }}
+      source={{ uri: getImageUrl(url, size), headers }}
       recyclingKey={url}
       accessibilityLabel={label}
       onError={() => setFailedUrl(url)}

@@ -10,6 +10,7 @@ export function TextField({
   label,
   icon,
   errorMessage,
+  isInvalid = Boolean(errorMessage),
   trailing,
   style,
   inputStyle,
@@ -34,7 +35,7 @@ export function TextField({
   return (
     <View style={[styles.field, style]}>
       {label && <Text variant="label">{label}</Text>}
-      <View style={[styles.box, isFocused && styles.focused, errorMessage && styles.invalid]}>
+      <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {icon && <Icon name={icon} color="onSurfaceVariant" style={styles.icon} />}
         <TextInput
           aria-label={label}

@@ -1,0 +1,29 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useConfirmation } from '../../components';
+
+const DISCARD_DIALOG = {
+  title: 'Discard your changes?',
+  message: 'What you changed here has not been saved.',
+  icon: 'create-outline',
+  cancelLabel: 'Keep editing',
+  confirmLabel: 'Discard',
+  isDestructive: true,
+};
+
+/** Asks before the screen closes while `hasChanges`. Returns `allowLeaving`, to call after saving. */
+export function useDiscardPrompt(hasChanges) {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const isLeavingAllowedRef = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (isLeavingAllowedRef.current || (await requestConfirmation(DISCARD_DIALOG))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return function allowLeaving() {
+    isLeavingAllowedRef.current = true;
+  };
+}
