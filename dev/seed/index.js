@@ -7,7 +7,7 @@ import { seedOffers } from './offers.js';
 import { seedProducts } from './products.js';
 import { seedPurchases } from './purchases.js';
 import { seedQueues } from './queues.js';
-import { seedRecipes } from './recipes.js';
+import { seedCookbooks, seedRecipes } from './recipes.js';
 import { seedRewards } from './rewards.js';
 import { seedStores } from './stores.js';
 
@@ -39,6 +39,7 @@ export async function seedActivity({ urls, apiKeys }, { stores, products }) {
   await seedQueues(context);
   await seedPurchases(context);
   await seedLists(context);
+  await seedCookbooks(context);
 }
 
 async function hasTestLogin(databaseUrl) {
@@ -57,4 +58,5 @@ async function hasTestLogin(databaseUrl) {
 export async function seedDevDatabase(stack, databaseUrl) {
   const catalogue = await seedCatalogue(stack);
   if (!(await hasTestLogin(databaseUrl))) await seedActivity(stack, catalogue);
+  return catalogue;
 }
