@@ -139,7 +139,7 @@ test('names the hotspot with an unknown promotionCode', async () => {
 
   assert.equal(
     response.json().message,
-    'pages.1.hotspots.0.promotionCode must be the code of a published promotion, received X',
+    'pages.1.hotspots.0.promotionCode must be the code of a published promotion, received "X"',
   );
 });
 

@@ -21,17 +21,13 @@ export function listPromotions(db, { after, limit }) {
 }
 
 async function queryIdsByCode(db, sql, codes) {
-  const rows = await db.query(sql, [[...new Set(codes)]]);
+  const rows = await db.query(sql, [codes]);
   return new Map(rows.map(({ code, id }) => [code, id]));
 }
 
 export function findStoreIdsByCode(db, storeCodes) {
   const sql = 'SELECT store_code AS code, id FROM stores WHERE store_code = ANY($1)';
   return queryIdsByCode(db, sql, storeCodes);
-}
-
-export function findProductIdsByEan(db, eans) {
-  return queryIdsByCode(db, 'SELECT ean AS code, id FROM products WHERE ean = ANY($1)', eans);
 }
 
 export function findPromotionIdsByCode(db, promotionCodes) {

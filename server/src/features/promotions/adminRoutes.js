@@ -1,14 +1,17 @@
+import { registerCsvImport } from '../../csv/importRoute.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { createPageLoader } from '../../http/pagination.js';
 import { CURSOR, defineCollection, defineObject, NO_CONTENT } from '../../http/schemas.js';
 import { listPromotions, withdrawPromotion } from './adminQueries.js';
 import { getPromotion, publishPromotion } from './adminService.js';
+import { PROMOTION_CSV_FORMAT } from './csvFormat.js';
 import { ADMIN_PROMOTION, PROMOTION_INPUT, PROMOTION_PARAMS } from './schemas.js';
 
 const loadPage = createPageLoader({ pageSize: 100, keySchemas: PROMOTION_PARAMS.properties });
 
 export function registerPromotionAdminRoutes(app, context) {
   const { db } = context;
+  registerCsvImport(app, context, PROMOTION_CSV_FORMAT);
 
   app.put('/admin/promotions/:promotionCode', {
     config: { access: 'admin' },

@@ -1,31 +1,37 @@
 import { normalizeEan, normalizeTags } from '@bilberry/domain';
+import { uniq } from 'es-toolkit/array';
 import { ApiError } from '../../errors/ApiError.js';
 import { enqueueOfferNotifications } from '../notifications/triggerService.js';
+import { listProductsByEans } from '../products/queries.js';
+import { findPromotionsByCode, findStoreIdsByCode, upsertPromotions } from './adminQueries.js';
 import {
-  findProductIdsByEan,
-  findPromotionsByCode,
-  findStoreIdsByCode,
-  upsertPromotions,
-} from './adminQueries.js';
-import { findPromotionViolation } from './validation.js';
+  assertPrices,
+  assertValidityPeriod,
+  resolveProductId,
+  resolveStoreIds,
+} from './validation.js';
 
 /** Returns the ids of the stores and products that `promotions` name, as maps by code. */
 export async function loadReferences(db, promotions) {
-  const storeCodes = promotions.flatMap((promotion) => promotion.storeCodes ?? []);
-  const eans = promotions.map((promotion) => normalizeEan(promotion.ean));
+  const storeCodes = uniq(promotions.flatMap((promotion) => promotion.storeCodes ?? []));
+  const eans = promotions.flatMap((promotion) => normalizeEan(promotion.ean) ?? []);
+  const products = await listProductsByEans(db, eans);
   return {
     storeIdsByCode: await findStoreIdsByCode(db, storeCodes),
-    productIdsByEan: await findProductIdsByEan(db, eans),
+    productIdsByEan: new Map(products.map(({ ean, id }) => [ean, id])),
   };
 }
 
+/** Validates `promotion` and returns it in the form that `upsertPromotions` takes. */
 export function buildPromotionRecord({ ean, storeCodes, ...promotion }, references) {
+  assertPrices(promotion);
+  assertValidityPeriod(promotion);
   return {
     ...promotion,
     label: promotion.label.trim(),
     tags: normalizeTags(promotion.tags ?? []),
-    productId: references.productIdsByEan.get(normalizeEan(ean)),
-    storeIds: storeCodes?.map((storeCode) => references.storeIdsByCode.get(storeCode)),
+    productId: resolveProductId(ean, references.productIdsByEan),
+    storeIds: resolveStoreIds(storeCodes, references.storeIdsByCode),
   };
 }
 
@@ -36,13 +42,10 @@ export async function getPromotion({ db }, promotionCode) {
 }
 
 export async function publishPromotion(context, promotion) {
-  const references = await loadReferences(context.db, [promotion]);
-  const violation = findPromotionViolation(promotion, references);
-  if (violation) throw new ApiError('INVALID_REQUEST', violation);
-
+  const record = buildPromotionRecord(promotion, await loadReferences(context.db, [promotion]));
   return context.db.runTransaction(async (transaction) => {
     const transactionContext = { ...context, db: transaction };
-    await upsertPromotions(transaction, [buildPromotionRecord(promotion, references)]);
+    await upsertPromotions(transaction, [record]);
     await enqueueOfferNotifications(transactionContext);
     return getPromotion(transactionContext, promotion.promotionCode);
   });

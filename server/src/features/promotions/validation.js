@@ -1,29 +1,34 @@
 import { normalizeEan, toMinorUnits } from '@bilberry/domain';
+import { InvalidValueError } from '../../errors/InvalidValueError.js';
 
-// Each function returns the `{ parameter, reason }` of the first violated rule, or undefined.
-
-/** Checks the rules that promotions and flyers share. */
-export function findOfferViolation({ validFrom, validTo, storeCodes }, storeIdsByCode) {
+export function assertValidityPeriod({ validFrom, validTo }) {
   if (validTo < validFrom) {
-    const reason = `must not be before validFrom ${validFrom}, received ${validTo}`;
-    return { parameter: 'validTo', reason };
+    throw new InvalidValueError('validTo', `must not be before validFrom ${validFrom}`, validTo);
   }
-  const unknownCode = storeCodes?.find((storeCode) => !storeIdsByCode.has(storeCode));
-  if (unknownCode) {
-    const reason = `must contain only codes of published stores, received ${unknownCode}`;
-    return { parameter: 'storeCodes', reason };
-  }
-  return undefined;
 }
 
-export function findPromotionViolation(promotion, { storeIdsByCode, productIdsByEan }) {
-  const { price, wasPrice, ean } = promotion;
+export function assertPrices({ price, wasPrice }) {
   if (wasPrice && toMinorUnits(wasPrice) <= toMinorUnits(price)) {
-    const reason = `must be greater than price ${price}, received ${wasPrice}`;
-    return { parameter: 'wasPrice', reason };
+    throw new InvalidValueError('wasPrice', `must be greater than price ${price}`, wasPrice);
   }
-  if (ean && !productIdsByEan.has(normalizeEan(ean))) {
-    return { parameter: 'ean', reason: `must be the EAN of a published product, received ${ean}` };
-  }
-  return findOfferViolation(promotion, storeIdsByCode);
+}
+
+/** Returns the ids of `storeCodes`, or undefined for every store. Throws for an unknown code. */
+export function resolveStoreIds(storeCodes, storeIdsByCode) {
+  return storeCodes?.map((storeCode) => {
+    if (storeIdsByCode.has(storeCode)) return storeIdsByCode.get(storeCode);
+    throw new InvalidValueError(
+      'storeCodes',
+      'must have only codes of published stores',
+      storeCode,
+    );
+  });
+}
+
+/** Returns the product id of the optional `ean`. Throws for an unknown one. */
+export function resolveProductId(ean, productIdsByEan) {
+  if (!ean) return null;
+  const productId = productIdsByEan.get(normalizeEan(ean));
+  if (!productId) throw new InvalidValueError('ean', 'must be the EAN of a published product', ean);
+  return productId;
 }
