@@ -20,3 +20,12 @@ export function searchPromotions(promotions, searchText) {
     return containsWordPrefixes(text, searchText) || containsWords(text, searchText);
   });
 }
+
+/** Returns the `count` `promotions` with the largest discount percentage. */
+export function listBestPromotions(promotions, count) {
+  return promotions
+    .map((promotion) => ({ promotion, percent: getDiscountPercent(promotion) }))
+    .sort((first, second) => second.percent - first.percent)
+    .slice(0, count)
+    .map(({ promotion }) => promotion);
+}

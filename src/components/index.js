@@ -26,6 +26,7 @@ export { ErrorBoundary } from './molecules/ErrorBoundary/ErrorBoundary';
 export { FormField } from './molecules/FormField/FormField';
 export { FormModal } from './molecules/FormModal/FormModal';
 export { Notice } from './molecules/Notice/Notice';
+export { Pager } from './molecules/Pager/Pager';
 export { PermissionPrompt } from './molecules/PermissionPrompt/PermissionPrompt';
 export { PullToRefresh } from './molecules/PullToRefresh/PullToRefresh';
 export { QueryFallback } from './molecules/QueryFallback/QueryFallback';

@@ -1,3 +1,7 @@
-export function createFakeStoreReview() {
-  return {};
+/** Records `openReviewPage` calls. */
+export function createFakeStoreReview(device) {
+  return {
+    storeName: 'the App Store',
+    openReviewPage: async () => device.recordCall('openReviewPage'),
+  };
 }

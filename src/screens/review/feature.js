@@ -1,1 +1,7 @@
-export const reviewFeature = {};
+import { RateApp } from './RateApp';
+import { reviewSlice } from './slice';
+
+export const reviewFeature = {
+  routes: [{ name: 'RateApp', path: 'rate', component: RateApp }],
+  persistedSlices: [{ slice: reviewSlice }],
+};

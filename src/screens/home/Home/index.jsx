@@ -1,8 +1,57 @@
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Screen } from '../../../components';
+import { Button, Screen } from '../../../components';
 import { selectUser } from '../../../utils/session/slice';
+import { FlyerRail } from '../../flyers/FlyerRail';
+import { useStoreFlyers } from '../../flyers/useStoreFlyers';
+import { PointsSummary } from '../../loyalty/PointsSummary';
+import { useLoyaltyCard } from '../../loyalty/useLoyaltyCard';
+import { RateAppButton } from '../../review/RateAppButton';
+import { useFavouriteStore } from '../../stores/useFavouriteStore';
+import { FavouriteStore } from './FavouriteStore';
+import { Shortcuts } from './Shortcuts';
+import { useStyles } from './styles';
 
-export function Home() {
+function formatGreeting(user) {
+  if (!user) return 'Welcome';
+  const [firstName] = user.displayName.split(/\s/);
+  return firstName ? `Hello, ${firstName}` : 'Hello';
+}
+
+export function Home({ navigation }) {
+  const styles = useStyles();
   const user = useSelector(selectUser);
-  return <Screen title={user?.displayName ? `Hello, ${user.displayName}` : 'Welcome'} />;
+  const favourite = useFavouriteStore();
+  // The id is known before the store has loaded, so the flyers do not wait for it.
+  const flyerStore = favourite.favouriteStoreId ? { id: favourite.favouriteStoreId } : undefined;
+  const queries = [useLoyaltyCard(), favourite.query, useStoreFlyers(flyerStore).query];
+
+  function refetchQueries() {
+    const activeQueries = queries.filter((query) => !query.isUninitialized);
+    return Promise.all(activeQueries.map((query) => query.refetch()));
+  }
+
+  return (
+    <Screen
+      title={formatGreeting(user)}
+      subtitle={favourite.store?.name ?? 'Your shop, from list to checkout'}
+      requests={queries}
+      onRefresh={refetchQueries}
+    >
+      <PointsSummary />
+      <Shortcuts isSignedIn={Boolean(user)} storeId={flyerStore?.id} />
+      <FavouriteStore {...favourite} />
+      <FlyerRail store={flyerStore} />
+      <View style={styles.buttons}>
+        <Button
+          variant="outlined"
+          icon="help-circle-outline"
+          label="Tutorial"
+          onPress={() => navigation.navigate('Tutorial')}
+          style={styles.button}
+        />
+        <RateAppButton style={styles.button} />
+      </View>
+    </Screen>
+  );
 }
