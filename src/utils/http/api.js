@@ -4,6 +4,8 @@ import { sendRequest } from './baseQuery';
 /** Features add their endpoints with `api.enhanceEndpoints({ addTagTypes }).injectEndpoints`. */
 export const api = createApi({
   baseQuery: sendRequest,
+  // By default, one slow request delays the invalidation of every other query.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
