@@ -4,6 +4,7 @@ import { createFakeServices } from '../../dev/preview/fakes/services';
 import { buildStoredState } from '../../dev/storedState';
 import { App } from '../App';
 import { createFakeServer } from './fakeServer';
+import { createMemoryStorage } from './memoryStorage';
 
 export const TEST_USER = {
   id: 'user-1',
@@ -21,15 +22,6 @@ const APP_CONFIG = { currency: 'EUR', features: { wallet: true, ordering: true }
 
 // Longer than the interval at which redux-remember writes.
 const PERSISTENCE_DELAY_MS = 250;
-
-export function createMemoryStorage(initialEntries = {}) {
-  const entries = new Map(Object.entries(initialEntries));
-  return {
-    getItem: async (key) => entries.get(key) ?? null,
-    setItem: async (key, value) => entries.set(key, value),
-    removeItem: async (key) => entries.delete(key),
-  };
-}
 
 function createFakeSocket() {
   let connection = null;

@@ -6,6 +6,7 @@ import { createFakeImagePicker } from './imagePicker';
 import { createFakeLocation } from './location';
 import { createFakeMapView } from './MapView';
 import { createFakePushService } from './push';
+import { createFakeSharing } from './sharing';
 import { createFakeStoreReview } from './storeReview';
 import {
   createFakeDisplay,
@@ -44,10 +45,7 @@ export function createFakeServices({ device, apiUrl, http, socket, storage }) {
     network: createFakeNetwork(device),
     push: createFakePushService(device, storage),
     secureStorage: createFakeSecureStorage(storage),
-    sharing: {
-      shareText: createRecorder('shareText'),
-      shareJsonFile: createRecorder('shareJsonFile'),
-    },
+    sharing: createFakeSharing(device),
     socket,
     splashScreen: { hide: createRecorder('hideSplashScreen') },
     storage,

@@ -1,0 +1,8 @@
+export function createMemoryStorage(initialEntries = {}) {
+  const entries = new Map(Object.entries(initialEntries));
+  return {
+    getItem: async (key) => entries.get(key) ?? null,
+    setItem: async (key, value) => entries.set(key, value),
+    removeItem: async (key) => entries.delete(key),
+  };
+}
