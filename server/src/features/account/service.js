@@ -1,24 +1,34 @@
 import { deleteChallengesByEmail, listSessions } from '../auth/queries.js';
+import { exportCookbooksData } from '../cookbooks/accountService.js';
+import { deleteListsData, exportListsData } from '../lists/accountService.js';
 import { deleteLoyaltyData, exportLoyaltyData } from '../loyalty/accountService.js';
 import { exportNotificationsData } from '../notifications/accountService.js';
+import { exportOrderingData } from '../ordering/accountService.js';
 import { exportPurchasesData } from '../purchases/accountService.js';
 import { deleteQueueData, exportQueueData } from '../queue/accountService.js';
+import { exportRecipesData } from '../recipes/accountService.js';
 import { exportReviewsData } from '../reviews/accountService.js';
 import { exportRewardsData } from '../rewards/accountService.js';
 import { deleteUser, findUser, lockUser } from '../users/queries.js';
+import { deleteWalletData, exportWalletData } from '../wallet/accountService.js';
 
 /** Each is `(db, userId)` and returns properties of the export. */
 const EXPORTERS = [
   exportLoyaltyData,
   exportPurchasesData,
   exportRewardsData,
+  exportListsData,
+  exportRecipesData,
+  exportCookbooksData,
+  exportWalletData,
+  exportOrderingData,
   exportQueueData,
   exportNotificationsData,
   exportReviewsData,
 ];
 
 /** Each is `(context, userId)` and does what ON DELETE CASCADE from the users row does not. */
-const DELETERS = [deleteLoyaltyData, deleteQueueData];
+const DELETERS = [deleteListsData, deleteLoyaltyData, deleteQueueData, deleteWalletData];
 
 export async function exportAccount({ db, clock }, userId) {
   const data = {

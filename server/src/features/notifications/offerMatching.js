@@ -1,51 +1,35 @@
-import { getDiscountPercent, splitSingularWords } from '@bilberry/domain';
+import { createProductFinder, getDiscountPercent } from '@bilberry/domain';
 import { orderBy, uniq } from 'es-toolkit/array';
-
-/** Returns a function from a key to the `values` for which `getKeys(value)` includes that key. */
-function createIndex(values, getKeys) {
-  const valuesByKey = new Map();
-  for (const value of values) {
-    for (const key of getKeys(value)) {
-      if (!valuesByKey.has(key)) valuesByKey.set(key, []);
-      valuesByKey.get(key).push(value);
-    }
-  }
-  return (key) => valuesByKey.get(key) ?? [];
-}
-
-/** A free-text "milk" in the dairy category must not match milk chocolate. */
-function isCategoryCompatible(item, promotion) {
-  return !item.category || !promotion.category || item.category === promotion.category;
-}
+import { memoize } from 'es-toolkit/function';
 
 /**
- * Returns a function from a subscriber to those of `promotions` that they have not been sent:
- * `listMatches` are on one of their lists, and `tasteMatches` fit their tastes, best discount first.
+ * Returns a function from a subscriber to `{ promotions, hasListMatch }`. `promotions` are those of
+ * `currentPromotions` that the subscriber has not been sent: first the ones on their lists, then
+ * the ones that fit their tastes, best discount first.
  */
-export function createOfferMatcher(promotions) {
-  const findById = createIndex(promotions, ({ id, productId }) => [id, productId].filter(Boolean));
-  const findByTag = createIndex(promotions, ({ tags }) => tags);
-  const findByWord = createIndex(promotions, ({ label, productName }) =>
-    uniq(splitSingularWords(`${label} ${productName ?? ''}`)),
+export function createOfferMatcher(currentPromotions) {
+  const createFinder = (isMatch) =>
+    memoize((key) => currentPromotions.filter((promotion) => isMatch(promotion, key)));
+  const findById = createFinder(({ id, productId }, key) => id === key || productId === key);
+  const findByTag = createFinder(({ tags }, tag) => tags.includes(tag));
+  const findByText = memoize(
+    createProductFinder(currentPromotions, ({ productName, label }) => productName ?? label),
   );
+  const getDiscount = memoize(getDiscountPercent);
 
-  function matchItem(item) {
-    if (item.productId || item.promotionId) {
-      return [...findById(item.promotionId), ...findById(item.productId)];
-    }
-    const [firstMatches = [], ...otherMatches] = splitSingularWords(item.text).map(findByWord);
-    return firstMatches
-      .filter((promotion) => otherMatches.every((matches) => matches.includes(promotion)))
-      .filter((promotion) => isCategoryCompatible(item, promotion));
+  function matchItem({ productId, promotionId, text }) {
+    const ids = [promotionId, productId].filter(Boolean);
+    return ids.length > 0 ? ids.flatMap(findById) : findByText(text);
   }
 
   return function matchOffers({ openItems, tastePrefs, sentPromotionIds }) {
     const sentIds = new Set(sentPromotionIds);
     const isUnsent = (promotion) => !sentIds.has(promotion.id);
-    const listMatches = uniq(openItems.flatMap(matchItem)).filter(isUnsent);
-    const tasteMatches = uniq(tastePrefs.flatMap(findByTag))
-      .filter(isUnsent)
-      .filter((promotion) => !listMatches.includes(promotion));
-    return { listMatches, tasteMatches: orderBy(tasteMatches, [getDiscountPercent], ['desc']) };
+    const listMatches = openItems.flatMap(matchItem).filter(isUnsent);
+    const tasteMatches = tastePrefs.flatMap(findByTag).filter(isUnsent);
+    return {
+      promotions: uniq([...listMatches, ...orderBy(tasteMatches, [getDiscount], ['desc'])]),
+      hasListMatch: listMatches.length > 0,
+    };
   };
 }

@@ -5,8 +5,8 @@
 export function listOfferSubscribers(db, { storeId, date, afterUserId, limit }) {
   return db.query(
     `SELECT users.id, taste_prefs, coalesce(promotion_ids, '{}') AS sent_promotion_ids,
-       (SELECT coalesce(json_agg(json_build_object('text', text, 'category', category,
-          'productId', product_id, 'promotionId', promotion_id)), '[]')
+       (SELECT coalesce(json_agg(json_build_object(
+          'text', text, 'productId', product_id, 'promotionId', promotion_id)), '[]')
         FROM list_members JOIN list_items USING (list_id)
         WHERE list_members.user_id = users.id AND NOT done AND NOT deleted) AS open_items
      FROM users

@@ -9,7 +9,7 @@ import { storeNotifications } from './service.js';
 const BATCH_SIZE = 500;
 const MAX_NAMED_OFFER_COUNT = 3;
 
-function describeOffers({ store, promotions, isOnList, formatMoney }) {
+function describeOffers({ store, promotions, hasListMatch, formatMoney }) {
   const path = `/offers?storeId=${store.id}`;
   const summaries = promotions.map(({ label, price }) => `${label} for ${formatMoney(price)}`);
   if (promotions.length > 1) {
@@ -18,7 +18,7 @@ function describeOffers({ store, promotions, isOnList, formatMoney }) {
   }
   const [{ id, validTo }] = promotions;
   return {
-    title: isOnList ? 'On your list and on offer' : 'An offer for your tastes',
+    title: hasListMatch ? 'On your list and on offer' : 'An offer for your tastes',
     body: `${summaries[0]} at ${store.name} until ${formatDate(validTo)}.`,
     path: `${path}&promotionId=${id}`,
   };
@@ -30,15 +30,14 @@ function createNotificationBuilder({ store, currentPromotions, currency }) {
   const formatMoney = createMoneyFormatter(currency);
 
   return function buildNotification(subscriber) {
-    const { listMatches, tasteMatches } = matchOffers(subscriber);
-    const promotions = [...listMatches, ...tasteMatches];
+    const { promotions, hasListMatch } = matchOffers(subscriber);
     if (promotions.length === 0) return undefined;
     return {
       userId: subscriber.id,
       kind: 'offers',
       deduplicationKey: `offers:${store.today}`,
       promotionIds: promotions.map(({ id }) => id),
-      ...describeOffers({ store, promotions, isOnList: listMatches.length > 0, formatMoney }),
+      ...describeOffers({ store, promotions, hasListMatch, formatMoney }),
     };
   };
 }
