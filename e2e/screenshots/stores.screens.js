@@ -19,9 +19,7 @@ test('store finder and detail', async ({ openApp, anna }) => {
   await pressButton(page, 'Open Bilberry Riverside');
   await captureScreen(page, 'stores-detail');
 
-  await getVisibleText(page, 'Special opening days').evaluate((heading) =>
-    heading.scrollIntoView(),
-  );
+  await getVisibleText(page, "This week's flyers").evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, 'stores-detail-offers');
 
   await getVisibleText(page, 'Services').evaluate((heading) => heading.scrollIntoView());

@@ -2,6 +2,8 @@ import { getStoreDateTime } from '@bilberry/domain';
 import { useSelector } from 'react-redux';
 import { IconButton, QueryFallback, Screen } from '../../../components';
 import { useNow } from '../../../utils/hooks/useNow';
+import { FlyerRail } from '../../flyers/FlyerRail';
+import { OfferPreview } from '../../flyers/OfferPreview';
 import { selectListedStore } from '../api';
 import { useStore } from '../useStore';
 import { LabelCard } from './LabelCard';
@@ -17,6 +19,8 @@ function StoreSections({ store }) {
       <StoreSummary store={store} now={now} />
       <OpeningHours store={store} today={today} />
       <SpecialDays store={store} today={today} />
+      <FlyerRail store={store} />
+      <OfferPreview store={store} />
       <LabelCard title="Departments" icon="basket-outline" labels={store.departments} />
       <LabelCard title="Services" icon="sparkles-outline" labels={store.services} />
     </>
