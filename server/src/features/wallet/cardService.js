@@ -10,6 +10,9 @@ import {
   updateDefaultCard,
 } from './cardQueries.js';
 
+// Expo Go runs the app under exp: instead of the app's own scheme.
+const APP_PROTOCOLS = ['bilberry:', 'exp:'];
+
 /** Returns the cards of `userId`, which no other transaction can change until this one ends. */
 export async function lockWalletCards(transaction, userId) {
   await acquireLock(transaction, `wallet:${userId}`);
@@ -39,11 +42,10 @@ function assertBelowCardLimit(cards) {
   if (cards.length >= MAX_WALLET_CARD_COUNT) throw new ApiError('WALLET_FULL');
 }
 
-/** The hosted page may return to an app, but not to a website other than ours. */
 function assertReturnUrlAllowed({ CORS_ORIGINS }, returnUrl) {
   const url = URL.canParse(returnUrl) && new URL(returnUrl);
-  if (url && (!url.protocol.startsWith('http') || CORS_ORIGINS.includes(url.origin))) return;
-  const reason = `must be a deep link or have an origin in CORS_ORIGINS, received ${returnUrl}`;
+  if (url && (APP_PROTOCOLS.includes(url.protocol) || CORS_ORIGINS.includes(url.origin))) return;
+  const reason = `must be a link to the app or have an origin in CORS_ORIGINS, received ${returnUrl}`;
   throw new ApiError('INVALID_REQUEST', { parameter: 'returnUrl', reason });
 }
 
@@ -78,12 +80,14 @@ async function fetchOwnPaymentMethod(context, { userId, providerMethodId }) {
   return method;
 }
 
-/** Stores the card that the gateway holds for `userId`, and returns `{ card, isReplay }`. */
-export async function addCard(context, { userId, providerMethodId }) {
-  const method = await fetchOwnPaymentMethod(context, { userId, providerMethodId });
-  const now = context.clock.now();
+function enqueueDetachment({ db, clock }, providerMethodId) {
+  const payload = { providerMethodId };
+  return enqueueJob(db, { name: 'detachPaymentMethod', payload, runAt: clock.now() });
+}
 
-  return context.db.runTransaction(async (transaction) => {
+function storeCard({ db, clock }, { userId, providerMethodId, method }) {
+  const now = clock.now();
+  return db.runTransaction(async (transaction) => {
     const cards = await lockWalletCards(transaction, userId);
     const storedCard = cards.find((card) => card.providerMethodId === providerMethodId);
     if (storedCard) return { card: describeCard(storedCard, now), isReplay: true };
@@ -97,6 +101,18 @@ export async function addCard(context, { userId, providerMethodId }) {
   });
 }
 
+/** Stores the card that the gateway holds for `userId`, and returns `{ card, isReplay }`. */
+export async function addCard(context, { userId, providerMethodId }) {
+  const method = await fetchOwnPaymentMethod(context, { userId, providerMethodId });
+  try {
+    return await storeCard(context, { userId, providerMethodId, method });
+  } catch (error) {
+    // The user cannot remove a refused card, so it would stay at the gateway.
+    if (error instanceof ApiError) await enqueueDetachment(context, providerMethodId);
+    throw error;
+  }
+}
+
 export function setDefaultCard({ db, clock }, { userId, cardId }) {
   return db.runTransaction(async (transaction) => {
     const cards = await lockWalletCards(transaction, userId);
@@ -106,10 +122,9 @@ export function setDefaultCard({ db, clock }, { userId, cardId }) {
 }
 
 /** Deletes `card` with its pay tokens, and enqueues the job that detaches it at the gateway. */
-export async function deleteAndDetachCard({ db, clock }, { id, providerMethodId }) {
-  await deleteWalletCard(db, id);
-  const payload = { providerMethodId };
-  await enqueueJob(db, { name: 'detachPaymentMethod', payload, runAt: clock.now() });
+export async function deleteAndDetachCard(context, { id, providerMethodId }) {
+  await deleteWalletCard(context.db, id);
+  await enqueueDetachment(context, providerMethodId);
 }
 
 export function removeCard({ db, clock }, { userId, cardId }) {

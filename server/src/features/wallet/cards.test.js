@@ -116,6 +116,16 @@ test('rejects a card that has already expired', async () => {
   assert.equal(response.json().code, 'WALLET_CARD_EXPIRED');
 });
 
+test('detaches a card that it has refused', async () => {
+  const user = await createUser(server);
+  const providerToken = await createProviderToken(user, { expiry: '12/26' });
+
+  await user.post('/wallet/cards', { providerToken });
+  await server.runDueJobs();
+
+  assert.equal(server.gateway.ledger.findMethod(providerToken), undefined);
+});
+
 test('rejects an eleventh card', async () => {
   const user = await createUser(server);
   const providerToken = await createProviderToken(user);
