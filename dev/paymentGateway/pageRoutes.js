@@ -6,7 +6,7 @@ const EXPIRY_PATTERN = /^(0[1-9]|1[0-2])\s*\/?\s*(\d\d)$/;
 const DEFAULT_FORM = { testCard: 'approved', expiry: '12/39' };
 
 function renderCardOption([name, { brand, last4, description }], selectedName) {
-  return html`<label class="card row">
+  return html`<label class="row">
     <span
       ><strong>${brand} •••• ${last4}</strong><br /><span class="hint">${description}</span></span
     >
@@ -19,7 +19,9 @@ function sendForm(reply, { testCard, expiry, errorMessage }) {
       Test payment provider. Choose a test card; no money moves.
     </p>
     <form method="post">
-      ${Object.entries(TEST_CARDS).map((entry) => renderCardOption(entry, testCard))}
+      <section class="card">
+        ${Object.entries(TEST_CARDS).map((entry) => renderCardOption(entry, testCard))}
+      </section>
       <label>Expiry (MM/YY) <input name="expiry" value="${expiry}" inputmode="numeric" /></label>
       ${errorMessage && html`<p class="error" role="alert">${errorMessage}</p>`}
       <button>Save card</button>

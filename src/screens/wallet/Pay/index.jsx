@@ -1,4 +1,6 @@
+import { useSelector } from 'react-redux';
 import { Card, QueryFallback, Screen, SectionTitle } from '../../../components';
+import { selectIsOnline } from '../../../utils/appStatus';
 import { useCachedQuery } from '../../../utils/http/useCachedQuery';
 import { walletApi } from '../api';
 import { CardRows } from '../CardRows';
@@ -8,12 +10,17 @@ import { PayPrompt } from './PayPrompt';
 import { usePayToken } from './usePayToken';
 import { usePayTokenStatus } from './usePayTokenStatus';
 
+function useIsConnected(lastRequest) {
+  const isUnanswered = ['NETWORK_ERROR', 'TIMEOUT'].includes(lastRequest.error?.code);
+  return useSelector(selectIsOnline) && !isUnanswered;
+}
+
 export function Pay() {
   const cardsQuery = useCachedQuery(walletApi.endpoints.listWalletCards);
   const cards = cardsQuery.data?.items ?? [];
   const defaultCard = cards.find((card) => card.isDefault);
-  const payToken = usePayToken(defaultCard?.isExpired === false);
-  const { token, tokenRequest, hasScreenLock, isConnected } = payToken;
+  const { token, tokenRequest, hasScreenLock } = usePayToken(defaultCard?.isExpired === false);
+  const isConnected = useIsConnected(cardsQuery.data ? tokenRequest : cardsQuery);
   const { payment, isExpired, query: statusQuery } = usePayTokenStatus(token);
 
   const currentCard = token?.card ?? defaultCard;
@@ -27,7 +34,16 @@ export function Pay() {
 
   function renderStep() {
     if (!cardsQuery.data && isConnected) return <QueryFallback query={cardsQuery} />;
-    if (!token) return <PayPrompt defaultCard={defaultCard} {...payToken} />;
+    if (!token) {
+      return (
+        <PayPrompt
+          defaultCard={defaultCard}
+          tokenRequest={tokenRequest}
+          hasScreenLock={hasScreenLock}
+          isConnected={isConnected}
+        />
+      );
+    }
     if (!payment) return <PayCode token={token} isExpired={isExpired} renewAction={renewAction} />;
     return <PaymentOutcome payment={payment} action={hasPaymentFailed && renewAction} />;
   }

@@ -43,6 +43,5 @@ export function usePayToken(hasUsableDefaultCard) {
     tokenRequest.submit();
   });
 
-  const isUnreachable = ['NETWORK_ERROR', 'TIMEOUT'].includes(tokenRequest.error?.code);
-  return { token, tokenRequest, hasScreenLock, isConnected: isOnline && !isUnreachable };
+  return { token, tokenRequest, hasScreenLock };
 }

@@ -36,7 +36,7 @@ export function CardModal({ card, onClose }) {
   async function confirmRemoval() {
     const isConfirmed = await requestConfirmation({
       title: 'Remove this card?',
-      message: `To pay with ${cardName} again, you will need to enter its details again.`,
+      message: `${cardName} will leave your wallet. To use it later, you'll need to enter its details again.`,
       icon: 'trash-outline',
       confirmLabel: 'Remove',
       isDestructive: true,

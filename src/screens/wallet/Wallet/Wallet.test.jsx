@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { failWithNetworkError, failWithStatus, pressButton, renderApp } from '../../../testing';
 import { MASTERCARD, PAYMENT, VISA } from '../testing';
 
@@ -36,6 +36,15 @@ test('saves the card of a deep link that starts the app', async () => {
   expect(server.getRequests('POST /wallet/cards')).toMatchObject([
     { data: { providerToken: 'pm_1' } },
   ]);
+});
+
+test('saves the card of a deep link that arrives after the browser has closed', async () => {
+  const { device } = await openWallet();
+  await pressButton('Add a card');
+
+  await act(async () => device.update({ incomingUrl: 'bilberry://wallet?providerToken=pm_1' }));
+
+  expect(await screen.findByText('Visa ending 4242 added')).toBeVisible();
 });
 
 test('retries a failed save without opening the hosted page again', async () => {
