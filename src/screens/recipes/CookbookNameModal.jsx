@@ -1,16 +1,18 @@
 import { COOKBOOK_LIMITS } from '@bilberry/domain';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { Button, ButtonRow, FormField, FormModal } from '../../components';
 import { useSubmission } from '../../utils/http/useSubmission';
 
 const NAME_RULES = { validate: (name) => name.trim() !== '' || 'Give the cookbook a name.' };
 
-/** Asks for a cookbook's name, below `children`, and closes once `onSubmit(name)` resolves. */
+/**
+ * Asks for a cookbook's name and closes once `onSubmit(name)` resolves. `children` are an
+ * alternative to entering a name.
+ */
 export function CookbookNameModal({
   title,
   fieldLabel = 'Name',
   initialName = '',
-  closeLabel = 'Cancel',
   submitLabel,
   requests = [],
   onSubmit,
@@ -29,10 +31,11 @@ export function CookbookNameModal({
     }
   }
   const submission = useSubmission(handleSubmit(submitName));
+  const hasName = useWatch({ control, name: 'name' }) !== '';
 
-  const footer = (
+  const formButtons = (
     <ButtonRow>
-      <Button label={closeLabel} variant="outlined" onPress={onClose} />
+      <Button label="Cancel" variant="outlined" onPress={onClose} />
       <Button
         label={submitLabel}
         isPending={submission.isPending}
@@ -42,7 +45,12 @@ export function CookbookNameModal({
   );
 
   return (
-    <FormModal title={title} onClose={onClose} requests={[submission, ...requests]} footer={footer}>
+    <FormModal
+      title={title}
+      onClose={onClose}
+      requests={[submission, ...requests]}
+      footer={children && !hasName ? <Button label="Done" onPress={onClose} /> : formButtons}
+    >
       {children}
       <FormField
         control={control}

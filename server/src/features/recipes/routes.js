@@ -14,6 +14,10 @@ import { describeRecipe, savePersonalRecipe } from './service.js';
 export function registerRecipeRoutes(app, context) {
   const { db, config } = context;
   const searchRecipes = createRecipeSearch(context);
+  // The first search loads the index, so that no shopper's search has to.
+  app.addHook('onListen', async () => {
+    await searchRecipes({});
+  });
 
   app.get('/recipes', {
     config: { access: 'public' },

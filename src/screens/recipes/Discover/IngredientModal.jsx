@@ -78,8 +78,6 @@ export function IngredientModal({ onClose }) {
         onSubmitEditing={submitText}
         trailing={<IconButton icon="add" label="Add ingredient" onPress={submitText} />}
       />
-      <SuggestionSection title="Bought this week" names={purchasedNames} onAdded={reset} />
-      <SuggestionSection title="Suggestions" names={commonNames} onAdded={reset} />
       {availableCount > 0 && (
         <>
           <SectionTitle
@@ -91,6 +89,8 @@ export function IngredientModal({ onClose }) {
           </ChipGroup>
         </>
       )}
+      <SuggestionSection title="Bought this week" names={purchasedNames} onAdded={reset} />
+      <SuggestionSection title="Suggestions" names={commonNames} onAdded={reset} />
     </FormModal>
   );
 }

@@ -37,7 +37,6 @@ function SaveModal({ cookbooks, recipeId, onClose }) {
     <NewCookbookModal
       title="Save to a cookbook"
       fieldLabel="New cookbook"
-      closeLabel={cookbooks.length > 0 ? 'Done' : 'Cancel'}
       recipeId={recipeId}
       requests={[update]}
       onClose={onClose}

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { Button, SectionTitle, Text } from '../../../components';
 import { EMPTY_INGREDIENT, splitIngredientRows } from './draft';
 import { IngredientRow } from './IngredientRow';
-import { useStyles } from './styles';
+import { MAX_COLUMN_FONT_SCALE, useStyles } from './styles';
+
+const HEADING_PROPS = { variant: 'label', maxFontSizeMultiplier: MAX_COLUMN_FONT_SCALE };
 
 export function IngredientFields() {
   const styles = useStyles();
@@ -24,13 +26,13 @@ export function IngredientFields() {
       <SectionTitle title="Ingredients" />
       <Text variant="caption">Paste a list into a name and each line gets its own row.</Text>
       <View aria-hidden style={styles.ingredientInputs}>
-        <Text variant="label" style={styles.amountColumn}>
+        <Text {...HEADING_PROPS} style={styles.amountColumn}>
           Quantity
         </Text>
-        <Text variant="label" style={styles.amountColumn}>
+        <Text {...HEADING_PROPS} style={styles.amountColumn}>
           Unit
         </Text>
-        <Text variant="label">Name</Text>
+        <Text {...HEADING_PROPS}>Name</Text>
       </View>
       {fields.map((field, index) => (
         <IngredientRow

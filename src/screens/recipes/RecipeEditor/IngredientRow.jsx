@@ -71,6 +71,7 @@ export function IngredientRow({ index, isRemovable, onRemove, onLinesEntered }) 
             controller={name}
             aria-label={`Name of ${label}`}
             multiline
+            numberOfLines={1}
             onChangeText={(text) =>
               text.includes('\n') ? onLinesEntered(text) : name.field.onChange(text)
             }

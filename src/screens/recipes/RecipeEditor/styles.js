@@ -1,4 +1,8 @@
+import { PixelRatio } from 'react-native';
 import { createStyles } from '../../../theme';
+
+export const MAX_COLUMN_FONT_SCALE = 1.4;
+const AMOUNT_COLUMN_WIDTH = 62 * Math.min(PixelRatio.getFontScale(), MAX_COLUMN_FONT_SCALE);
 
 export const useStyles = createStyles(({ colors, radii, spacing }) => ({
   section: { gap: spacing.sm, marginTop: spacing.sm },
@@ -15,8 +19,8 @@ export const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   ingredientRow: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -spacing.md },
   ingredientInputs: { flexDirection: 'row', gap: spacing.xs },
-  amountColumn: { width: 62 },
+  amountColumn: { width: AMOUNT_COLUMN_WIDTH },
   cellInput: { paddingHorizontal: spacing.sm },
-  nameInput: { minHeight: 0 },
+  nameInput: { minHeight: 0, alignSelf: 'center' },
   stepHeader: { marginRight: -spacing.md },
 }));

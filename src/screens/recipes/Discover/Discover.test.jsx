@@ -1,0 +1,98 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, pressButton, renderApp, TEST_USER } from '../../../testing';
+import { RECIPE_ROUTES } from '../testing';
+
+const RECENT_PURCHASES = {
+  items: [{ id: 'purchase-1', lines: [{ desc: 'SPNCH 200G', productName: 'Baby spinach 200 g' }] }],
+};
+
+function buildPromotion(productName, price) {
+  return {
+    id: productName,
+    productName,
+    price,
+    validFrom: '2027-01-01',
+    validTo: '2027-01-31',
+    tags: [],
+  };
+}
+
+function openDiscover({ user, routes } = {}) {
+  return renderApp({
+    path: '/recipes',
+    user: { ...TEST_USER, ...user },
+    routes: { ...RECIPE_ROUTES, 'GET /purchases/recent': RECENT_PURCHASES, ...routes },
+  });
+}
+
+const getSearchParams = (server) => server.getRequests('GET /recipes').at(-1).params;
+
+test('starts the tag filter from the taste preferences', async () => {
+  const { server } = await openDiscover({ user: { tastePrefs: ['vegan', 'quick'] } });
+
+  expect(getSearchParams(server).tags).toBe('vegan,quick');
+});
+
+test('resets the tag filter to newly saved taste preferences', async () => {
+  const routes = { 'PATCH /me': ({ data }) => ({ ...TEST_USER, ...data }) };
+  const { server } = await openDiscover({ routes });
+  await pressButton('Quick', 'checkbox');
+
+  await pressButton('My tastes');
+  await pressButton('Vegan', 'checkbox');
+  await pressButton('Save');
+
+  expect(getSearchParams(server).tags).toBe('vegan');
+});
+
+test('remembers the available ingredients after a restart', async () => {
+  const { restartApp } = await openDiscover();
+  await pressButton('Add Eggs');
+
+  await restartApp();
+
+  expect(await screen.findByRole('button', { name: 'Remove Eggs' })).toBeVisible();
+});
+
+test('adds comma-separated ingredients without duplicates', async () => {
+  const { server } = await openDiscover();
+  await pressButton('Add');
+
+  fireEvent.changeText(screen.getByLabelText('Ingredient'), 'Leeks, feta, leek,');
+  await pressButton('Show recipes');
+
+  expect(getSearchParams(server).ingredients).toBe('Leeks,feta');
+});
+
+test('suggests an ingredient from a recent receipt', async () => {
+  await openDiscover();
+
+  expect(await screen.findByRole('button', { name: 'Add Spinach' })).toBeVisible();
+});
+
+test('ignores receipts when purchase suggestions are disabled', async () => {
+  await openDiscover({ user: { purchaseSuggestionsEnabled: false } });
+  await screen.findByText('Tomato pasta');
+
+  expect(screen.queryByRole('button', { name: 'Add Spinach' })).toBeNull();
+});
+
+test('shows offers only on the missing ingredients of a recipe', async () => {
+  const items = [buildPromotion('Spaghetti 500 g', '0.79'), buildPromotion('Tomatoes', '1.49')];
+  const utcOffsets = [{ from: '2027-01-01T00:00:00Z', offsetMinutes: 0 }];
+  await openDiscover({ routes: { 'GET /promotions': { items, utcOffsets } } });
+  await pressButton('Add Pasta');
+
+  await pressButton(/Tomato pasta/);
+
+  expect(await screen.findByText(/On offer/)).toHaveTextContent('On offer €1.49');
+});
+
+test('keeps the display awake on a recipe', async () => {
+  const { device } = await openDiscover();
+
+  await pressButton(/Tomato pasta/);
+  await advanceTime(0);
+
+  expect(device.state.keepAwakeRequestCount).toBe(1);
+});
