@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { generateDigits } from '../src/security/tokens.js';
+import { postCsv } from './csv.js';
 import { createUser, readSuccessBody } from './factories.js';
 
 export async function getPointsBalance(user) {
@@ -16,6 +18,22 @@ export async function createCardholder(server, { pointsBalance = 0, ...profile }
     );
   }
   return { ...user, cardNumber };
+}
+
+/** Imports one card and returns the import's report. */
+export function importCard(server, { cardNumber, pin, pointsBalance }) {
+  const lines = ['cardNumber,pin,pointsBalance', `${cardNumber},${pin},${pointsBalance}`];
+  return readSuccessBody(postCsv(server, '/admin/loyalty-cards/import', lines));
+}
+
+export async function createImportedCard(server, { pointsBalance = 0 } = {}) {
+  const card = { cardNumber: `634${generateDigits(10)}`, pin: '0421', pointsBalance };
+  await importCard(server, card);
+  return card;
+}
+
+export function linkCard(user, { cardNumber, pin }) {
+  return user.post('/loyalty/linked-cards', { cardNumber, pin });
 }
 
 /** Returns a body for POST /pos/purchases: 10.00, now. `fields` has `storeCode` and `cardNumber`. */

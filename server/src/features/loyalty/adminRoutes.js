@@ -1,10 +1,14 @@
+import { registerCsvImport } from '../../csv/importRoute.js';
 import { CURSOR, defineObject } from '../../http/schemas.js';
+import { LOYALTY_CARD_CSV_FORMAT } from './csvFormat.js';
 import { adjustPoints, getCardLedger } from './ledgerService.js';
 import { ADJUSTMENT, ADJUSTMENT_BODY, CARD_LEDGER, CARD_NUMBER } from './schemas.js';
 
 const CARD_PARAMS = defineObject({ cardNumber: CARD_NUMBER });
 
 export function registerLoyaltyAdminRoutes(app, context) {
+  registerCsvImport(app, context, LOYALTY_CARD_CSV_FORMAT);
+
   app.get('/admin/loyalty-cards/:cardNumber', {
     config: { access: 'admin' },
     schema: {

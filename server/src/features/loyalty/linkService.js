@@ -8,8 +8,8 @@ import { findLoyaltyCardByUser, lockImportedCard, updateCardOwner } from './quer
 
 const MINUTES_PER_DAY = 24 * 60;
 
-// Accounts are free, so the card and the IP address have limits too. One user's daily limit is
-// below the card's, so that a single account cannot lock the cardholder out.
+// Anyone can create accounts, so the card and the IP address have limits too. A user's daily limit
+// is below the card's, so that a single account cannot lock the cardholder out.
 function getFailureLimits({ userId, cardNumber, ipAddress }) {
   return [
     { key: `cardLink:userHour:${userId}`, maxCount: 5, windowMinutes: 60 },

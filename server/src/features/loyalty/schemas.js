@@ -14,6 +14,7 @@ import {
 
 /** The most points that one request may name. */
 export const MAX_POINTS = 100_000_000;
+export const SIGNED_POINTS = defineInteger(-MAX_POINTS, MAX_POINTS);
 
 export const CARD_NUMBER = {
   ...defineNonBlankText(32),
@@ -59,7 +60,7 @@ export const CARD_LEDGER = defineObject(
 
 export const ADJUSTMENT_BODY = defineObject({
   id: EXTERNAL_CODE,
-  points: defineInteger(-MAX_POINTS, MAX_POINTS),
+  points: SIGNED_POINTS,
   reason: defineNonBlankText(500),
 });
 
