@@ -2,12 +2,11 @@ import { Readable } from 'node:stream';
 import { acquireLock } from '../clients/database.js';
 import { ApiError } from '../errors/ApiError.js';
 import { readHeader } from './header.js';
+import { assertLineLimits, MAX_ERROR_COUNT } from './limits.js';
 import { disablePlanCache } from './queries.js';
-import { countFileLineBreaks, readRecords } from './records.js';
+import { readRecords } from './records.js';
 import { createRowParser } from './rows.js';
 
-export const MAX_ROW_COUNT = 1_000_000;
-export const MAX_ERROR_COUNT = 10_000;
 const MAX_BATCH_ROW_COUNT = 1000;
 const MAX_BATCH_LENGTH = 200_000;
 
@@ -27,18 +26,6 @@ async function* readBatches(filePath, header) {
     }
   }
   yield batch;
-}
-
-/** Refuses an oversized file before any write. Lines are quicker to count than rows. */
-async function assertRowCount(filePath, header) {
-  if ((await countFileLineBreaks(filePath)) <= MAX_ROW_COUNT) return;
-  let rowCount = 0;
-  for await (const records of readBatches(filePath, header)) {
-    rowCount += records.length;
-    if (rowCount > MAX_ROW_COUNT) {
-      throw new ApiError('CSV_TOO_MANY_ROWS', { maxRowCount: MAX_ROW_COUNT });
-    }
-  }
 }
 
 function describeRowError(error, columns) {
@@ -73,7 +60,7 @@ async function importBatch(context, { records, parseRow, format, query }) {
 /** Stores the valid rows of the CSV file at `filePath` in one transaction and returns the report. */
 export async function importFile(context, { filePath, format, query }) {
   const header = await readHeader(filePath, format.columns);
-  await assertRowCount(filePath, header);
+  await assertLineLimits(filePath, header);
 
   const parseRow = createRowParser(header, format);
   const report = { importedCount: 0, rejectedCount: 0, errors: [] };

@@ -1,7 +1,8 @@
 import { ApiError } from '../errors/ApiError.js';
 import { allowNull, BOOLEAN, defineArray, defineObject, INTEGER, STRING } from '../http/schemas.js';
-import { importFile, MAX_ERROR_COUNT, MAX_ROW_COUNT } from './importFile.js';
-import { MAX_MEGABYTES, processUpload } from './upload.js';
+import { importFile } from './importFile.js';
+import { MAX_ERROR_COUNT, MAX_MEGABYTES, MAX_ROW_COUNT } from './limits.js';
+import { processUpload } from './upload.js';
 
 const ROW_ERROR = defineObject({
   lineNumber: INTEGER,

@@ -4,14 +4,12 @@ import { CsvError, parse } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
 import { noop } from 'es-toolkit/function';
 import { ApiError } from '../errors/ApiError.js';
-
-const MAX_RECORD_BYTES = 128_000;
-const LINE_BREAKS = /\r\n|\r|\n/g;
+import { LINE_BREAKS, MAX_ROW_LENGTH } from './limits.js';
 
 export const PARSER_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
   ltrim: true,
-  max_record_size: MAX_RECORD_BYTES,
+  max_record_size: MAX_ROW_LENGTH,
   relax_column_count: true,
   // Accepts a quote inside an unquoted cell, as in: Pizza 12".
   relax_quotes: true,
@@ -20,10 +18,6 @@ export const PARSER_OPTIONS = {
 
 function countLineBreaks(text) {
   return text.match(LINE_BREAKS)?.length ?? 0;
-}
-
-export function countFileLineBreaks(filePath) {
-  return createReadStream(filePath, 'utf8').reduce((sum, text) => sum + countLineBreaks(text), 0);
 }
 
 /** Yields `{ lineNumber, cells, length }` for each record below `header` that is not blank. */
@@ -55,7 +49,7 @@ export async function* readRecords(filePath, header) {
     if (!(error instanceof CsvError)) throw error;
     const cause =
       error.code === 'CSV_MAX_RECORD_SIZE'
-        ? `is longer than ${MAX_RECORD_BYTES} bytes, or has a quote (") that is not closed`
+        ? `is longer than ${MAX_ROW_LENGTH} characters, or has a quote (") that is not closed`
         : 'has a quote (") that is not closed';
     throw new ApiError('CSV_MALFORMED', { lineNumber: nextLineNumber, cause });
   }

@@ -5,14 +5,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { MIMEType } from 'node:util';
 import { ApiError } from '../errors/ApiError.js';
-
-export const MAX_MEGABYTES = 100;
-
-function assertSize(byteCount) {
-  if (byteCount > MAX_MEGABYTES * 1024 * 1024) {
-    throw new ApiError('CSV_TOO_LARGE', { maxMegabytes: MAX_MEGABYTES });
-  }
-}
+import { assertByteCount } from './limits.js';
 
 function createDecoder(contentType = 'text/csv') {
   try {
@@ -31,7 +24,7 @@ async function* decodeBody(request) {
     // Destroying the request would close the connection before the caller reads the error.
     for await (const chunk of request.raw.iterator({ destroyOnReturn: false })) {
       byteCount += chunk.length;
-      assertSize(byteCount);
+      assertByteCount(byteCount);
       yield decoder.decode(chunk, { stream: true });
     }
     yield decoder.decode();
@@ -47,7 +40,7 @@ async function* decodeBody(request) {
  * A slow upload therefore holds neither memory nor a transaction.
  */
 export async function processUpload(request, processFile) {
-  assertSize(Number(request.headers['content-length']));
+  assertByteCount(Number(request.headers['content-length']));
   const directory = await mkdtemp(path.join(tmpdir(), 'bilberry-import-'));
   const filePath = path.join(directory, 'upload.csv');
   try {

@@ -1,5 +1,5 @@
 import { parseEanCell } from '../../csv/cells.js';
-import { listProductsByEans } from './queries.js';
+import { analyzeProducts, listProductsByEans } from './queries.js';
 import { PRODUCT_INPUT } from './schemas.js';
 import { flushSearchIndex } from './searchQueries.js';
 import { lockProducts, saveProducts } from './service.js';
@@ -15,6 +15,11 @@ async function saveProductRows({ db }, { rows }) {
   await saveProducts(db, products);
 }
 
+async function finishProductImport({ db }) {
+  await flushSearchIndex(db);
+  await analyzeProducts(db);
+}
+
 export const PRODUCT_CSV_FORMAT = {
   url: '/admin/products/import',
   summary: 'Import products from a CSV file',
@@ -27,5 +32,5 @@ export const PRODUCT_CSV_FORMAT = {
     imageUrl: { name: 'imageUrl', schema: SCHEMAS.imageUrl },
   },
   saveRows: saveProductRows,
-  finishImport: ({ db }) => flushSearchIndex(db),
+  finishImport: finishProductImport,
 };

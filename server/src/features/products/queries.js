@@ -43,3 +43,8 @@ export async function upsertProducts(db, products) {
 export function markProductWithdrawn(db, ean) {
   return db.queryRow('UPDATE products SET is_withdrawn = true WHERE ean = $1 RETURNING id', [ean]);
 }
+
+/** Refreshes the table's statistics, which discards the plans that were made for its old size. */
+export async function analyzeProducts(db) {
+  await db.query('ANALYZE (SKIP_LOCKED) products (ean, is_withdrawn)');
+}

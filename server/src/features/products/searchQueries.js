@@ -1,8 +1,11 @@
 // OFFSET 0 keeps a subquery from being merged into the join. Each tsquery then reads the index in
 // turn, and those that follow a full page never run.
 
-/** Returns the matches of the first of `rankedQueries`, then of the next, up to `limit`. */
-export function listRankedProducts(db, { rankedQueries, limit }) {
+// As a parameter, the limit would make PostgreSQL plan every search anew.
+export const PAGE_SIZE = 20;
+
+/** Returns a page of the matches of the first of `rankedQueries`, then of the next. */
+export function listRankedProducts(db, rankedQueries) {
   return db.query(
     `SELECT product.*, rank
      FROM unnest($1::tsquery[]) WITH ORDINALITY AS queries (query, rank),
@@ -10,8 +13,8 @@ export function listRankedProducts(db, { rankedQueries, limit }) {
                 WHERE search_keys @@ query AND NOT is_withdrawn
                   AND NOT search_keys @@ ANY(($1::tsquery[])[:rank - 1])
                 OFFSET 0) AS product
-     LIMIT $2`,
-    [rankedQueries, limit],
+     LIMIT ${PAGE_SIZE}`,
+    [rankedQueries],
   );
 }
 

@@ -2,10 +2,9 @@ import { listWordForms, normalizeEan } from '@bilberry/domain';
 import { intersection, partition, sortBy, uniq, uniqBy } from 'es-toolkit/array';
 import { findProductByEan } from './queries.js';
 import { buildRankedQueries, isSignificantWord, splitSearchWords } from './searchKeys.js';
-import { listKnownPrefixes, listRankedProducts } from './searchQueries.js';
+import { listKnownPrefixes, listRankedProducts, PAGE_SIZE } from './searchQueries.js';
 import { listSingleEdits } from './typos.js';
 
-const PAGE_SIZE = 20;
 const MAX_QUERY_WORD_COUNT = 10;
 const MIN_CORRECTABLE_LENGTH = 4;
 // A query this long is rarely one letter away from one with another meaning.
@@ -20,8 +19,7 @@ function sortProducts(products, queryWords) {
 }
 
 async function findProducts(db, terms) {
-  const rankedQueries = buildRankedQueries(terms);
-  const products = await listRankedProducts(db, { rankedQueries, limit: PAGE_SIZE });
+  const products = await listRankedProducts(db, buildRankedQueries(terms));
   return sortProducts(products, terms.flat().flatMap(listWordForms));
 }
 

@@ -1,17 +1,23 @@
-/** `maxChordLength` is a straight-line distance on the unit sphere. */
-export function listNearestStores(db, { lat, lng, maxChordLength, limit }) {
+import { EARTH_RADIUS_KM, MAX_NEARBY_STORE_COUNT, NEARBY_RADIUS_KM } from '@bilberry/domain';
+
+// The limits are constants, since a LIMIT parameter makes PostgreSQL plan every search anew.
+const MAX_CHORD_LENGTH = 2 * Math.sin(NEARBY_RADIUS_KM / EARTH_RADIUS_KM / 2);
+const MAX_LOCALITY_STORE_COUNT = 500;
+
+export function listNearestStores(db, { lat, lng }) {
   return db.query(
     `SELECT id, revision
      FROM (SELECT id, revision, store_code, unit_vector <-> to_unit_vector($1, $2) AS chord_length
-           FROM stores WHERE NOT is_withdrawn ORDER BY chord_length LIMIT $4) AS nearest
-     WHERE chord_length <= $3
+           FROM stores WHERE NOT is_withdrawn ORDER BY chord_length
+           LIMIT ${MAX_NEARBY_STORE_COUNT}) AS nearest
+     WHERE chord_length <= ${MAX_CHORD_LENGTH}
      ORDER BY chord_length, store_code`,
-    [lat, lng, maxChordLength, limit],
+    [lat, lng],
   );
 }
 
 /** Returns the stores whose locality matches or, if there is none, whose name or address does. */
-export function listMatchingStores(db, { searchCity, prefixQuery, limit }) {
+export function listMatchingStores(db, { searchCity, prefixQuery }) {
   return db.query(
     `WITH matches AS (
        SELECT id, revision, store_code, name, search_city,
@@ -20,7 +26,7 @@ export function listMatchingStores(db, { searchCity, prefixQuery, limit }) {
      SELECT id, revision FROM matches
      WHERE is_locality_match OR NOT EXISTS (SELECT FROM matches WHERE is_locality_match)
      ORDER BY search_city <> $2, NOT starts_with(search_city, $2), search_city, name, store_code
-     LIMIT $3`,
-    [prefixQuery, searchCity, limit],
+     LIMIT ${MAX_LOCALITY_STORE_COUNT}`,
+    [prefixQuery, searchCity],
   );
 }
