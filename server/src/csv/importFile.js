@@ -1,9 +1,9 @@
 import { Readable } from 'node:stream';
 import { acquireLock } from '../clients/database.js';
-import { ApiError } from '../errors/ApiError.js';
 import { readHeader } from './header.js';
+import { importBatch } from './importBatch.js';
 import { assertLineLimits, MAX_ERROR_COUNT } from './limits.js';
-import { disablePlanCache } from './queries.js';
+import { createKeyTable, disablePlanCache } from './queries.js';
 import { readRecords } from './records.js';
 import { createRowParser } from './rows.js';
 
@@ -28,41 +28,12 @@ async function* readBatches(filePath, header) {
   yield batch;
 }
 
-function describeRowError(error, columns) {
-  const { parameter, reason } = error.details ?? {};
-  const columnName = columns[parameter?.split('.')[0]]?.name ?? null;
-  return { columnName, message: reason ? `${columnName ?? parameter} ${reason}` : error.message };
-}
-
-/** Saves the valid `records` and returns an error for each of the others. */
-async function importBatch(context, { records, parseRow, format, query }) {
-  const errors = [];
-  function collectRowError(lineNumber, convert) {
-    try {
-      return [convert()];
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      errors.push({ lineNumber, ...describeRowError(error, format.columns) });
-      return [];
-    }
-  }
-
-  const entries = records.flatMap((record) =>
-    collectRowError(record.lineNumber, () => [record.lineNumber, parseRow(record)]),
-  );
-  const rows = entries.map(([, row]) => row);
-  const mapRows = (convertRow) =>
-    entries.flatMap(([lineNumber, row]) => collectRowError(lineNumber, () => convertRow(row)));
-  if (rows.length > 0) await format.saveRows(context, { rows, mapRows, query });
-  return errors.sort((first, second) => first.lineNumber - second.lineNumber);
-}
-
 /** Stores the valid rows of the CSV file at `filePath` in one transaction and returns the report. */
 export async function importFile(context, { filePath, format, query }) {
   const header = await readHeader(filePath, format.columns);
   await assertLineLimits(filePath, header);
 
-  const parseRow = createRowParser(header, format);
+  const parseRow = createRowParser(header, format.columns);
   const report = { importedCount: 0, rejectedCount: 0, errors: [] };
   const ignoredColumns = header.cells.filter((cell, index) => cell && !header.fields[index]);
   if (ignoredColumns.length > 0) report.ignoredColumns = ignoredColumns;
@@ -71,6 +42,7 @@ export async function importFile(context, { filePath, format, query }) {
     // Two files that list the same keys in a different order would deadlock.
     await acquireLock(db, format.url);
     await disablePlanCache(db);
+    await createKeyTable(db);
     // The stream reads the next batch while PostgreSQL stores the current one.
     for await (const records of Readable.from(readBatches(filePath, header))) {
       const errors = await importBatch({ ...context, db }, { records, parseRow, format, query });

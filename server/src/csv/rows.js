@@ -23,13 +23,12 @@ function createCellParser(field, { isRequired, parse, schema }) {
   };
 }
 
-/** Creates a function that converts the records of one file to rows, or throws INVALID_REQUEST. */
-export function createRowParser(header, { columns, keyField }) {
+/** Creates a function that converts the cells of a record to a row, or throws INVALID_REQUEST. */
+export function createRowParser(header, columns) {
   const cellParsers = header.fields.flatMap((field, index) =>
     field ? { field, index, parseCell: createCellParser(field, columns[field]) } : [],
   );
   const columnCount = header.cells.length;
-  const lineNumbersByKey = new Map();
   let firstCellCount;
 
   // Extra cells mean an unquoted delimiter, unless the file pads all its rows with empty ones.
@@ -41,17 +40,10 @@ export function createRowParser(header, { columns, keyField }) {
     throw new InvalidValueError('row', requirement, cells.length);
   }
 
-  return function parseRow({ cells, lineNumber }) {
+  return function parseRow(cells) {
     assertCellCount(cells);
     const row = {};
     for (const { field, index, parseCell } of cellParsers) row[field] = parseCell(cells[index]);
-
-    const key = row[keyField];
-    if (lineNumbersByKey.has(key)) {
-      const requirement = `must not be a duplicate of line ${lineNumbersByKey.get(key)}`;
-      throw new InvalidValueError(keyField, requirement, key);
-    }
-    lineNumbersByKey.set(key, lineNumber);
     return row;
   };
 }

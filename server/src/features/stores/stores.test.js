@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createStore, createUser } from '../../../testing/factories.js';
+import { createStore } from '../../../testing/factories.js';
+import {
+  createSubscriber,
+  readInboxBodies,
+  runNotificationJobs,
+} from '../../../testing/notifications.js';
 import { createFlyer } from '../../../testing/offers.js';
 import { createQueueBooking, createQueueStore, listQueueBookings } from '../../../testing/queue.js';
 import { startTestServer } from '../../../testing/testServer.js';
@@ -119,14 +124,10 @@ test('cancels the bookings of a day that becomes closed', async () => {
 
 test('announces a new special day to the users whose favourite the store is', async () => {
   const store = await createStore(server);
-  const user = await createUser(server, { favouriteStoreId: store.id });
+  const user = await createSubscriber(server, { store, kind: 'storeNews' });
 
   await replaceStore(store, { specialDays: [{ date: '2027-01-12', closed: true }] });
-  await server.runDueJobs();
+  await runNotificationJobs(server);
 
-  const { items } = (await user.get('/notifications')).json();
-  assert.deepEqual(
-    items.map(({ kind }) => kind),
-    ['storeNews'],
-  );
+  assert.deepEqual(await readInboxBodies(user), ['12 January (closed).']);
 });
