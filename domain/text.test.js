@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { containsWordPrefixes, containsWords, normalizeText } from './text.js';
+import { containsWordPrefixes, containsWords, listWordForms, normalizeText } from './text.js';
 
 for (const [text, expected] of [
   ['Zürich', 'zurich'],
@@ -29,4 +29,8 @@ test('containsWords rejects a phrase without words', () => {
 
 test('containsWordPrefixes accepts prefixes in any order', () => {
   assert.equal(containsWordPrefixes('Caffè latte', 'lat caf'), true);
+});
+
+test('listWordForms adds the singular of a plural', () => {
+  assert.deepEqual(listWordForms('loaves'), ['loaves', 'loaf']);
 });

@@ -33,6 +33,7 @@ for (const [description, content] of [
   ['a BOM and CRLF', '\uFEFFean,name\r\n96385074,"Caffè, 1 kg"\r\n'],
   ['another header case and order', ' NAME ;Ean\nCaffè, 1 kg;96385074'],
   ['blank rows', '\nean;name\n;\n\n96385074;Caffè, 1 kg\n ; \n'],
+  ['spaces around cells', 'name , ean\n "Caffè, 1 kg" , 96385074 '],
   ['a sep= line', 'sep=;\nean;name\n96385074;Caffè, 1 kg'],
   ['a title row', 'Prodotti, "città\n\nean;name\n96385074;Caffè, 1 kg'],
   ['a delimiter after each row', 'ean;name\n96385074;Caffè, 1 kg;'],

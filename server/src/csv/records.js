@@ -16,6 +16,9 @@ export const PARSER_OPTIONS = {
   skip_empty_lines: true,
 };
 
+// With relax_quotes, a quoted cell keeps its quotes if a space precedes the next delimiter.
+const PADDED_QUOTED_CELL = /^"(.*)"\s+$/;
+
 function countLineBreaks(text) {
   return text.match(LINE_BREAKS)?.length ?? 0;
 }
@@ -33,7 +36,7 @@ export async function* readRecords(filePath, header) {
     if (countLineBreaks(raw.trim()) > 0) parseSync(raw, { ...options, relax_quotes: false });
     nextLineNumber += countLineBreaks(raw);
 
-    const cells = record.map((cell) => cell.trim());
+    const cells = record.map((cell) => cell.replace(PADDED_QUOTED_CELL, '$1').trim());
     const isData = lineNumber > header.lineNumber && cells.some(Boolean);
     return isData ? { lineNumber, cells, length: raw.length } : null;
   }

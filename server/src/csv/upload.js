@@ -30,6 +30,9 @@ async function* decodeBody(request) {
     yield decoder.decode();
   } catch (error) {
     request.raw.resume();
+    if (error.code === 'ECONNRESET') {
+      throw new ApiError('INVALID_REQUEST', { parameter: 'body', reason: 'is incomplete' });
+    }
     if (error.code !== 'ERR_ENCODING_INVALID_ENCODED_DATA') throw error;
     throw new ApiError('CSV_UNDECODABLE', { charset: decoder.encoding.toUpperCase() });
   }

@@ -3,7 +3,7 @@ import { groupBy, maxBy } from 'es-toolkit/array';
 import { buildWholeWordQueries, isSignificantWord, splitSearchWords } from './searchKeys.js';
 import { listCategorisedProducts } from './searchQueries.js';
 
-const MAX_CANDIDATE_COUNT = 15;
+const MAX_CANDIDATE_COUNT = 40;
 const MIN_CATEGORY_SHARE = 2 / 3;
 
 function listSignificantWords(text) {
