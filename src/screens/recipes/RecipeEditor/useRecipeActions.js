@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useConfirmation, useToast } from '../../../components';
+import { useDiscardPrompt } from '../../../components/molecules/DialogHost/useDiscardPrompt';
 import { useServices } from '../../../services/useServices';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import {
@@ -9,7 +10,6 @@ import {
   useSaveRecipeMutation,
   useUploadRecipePhotoMutation,
 } from '../api';
-import { useDiscardPrompt } from '../useDiscardPrompt';
 import { serializeDraft } from './draft';
 
 /** Returns `saveDraft(draft)`, which resolves to the recipe's id. Every attempt uses the same id. */

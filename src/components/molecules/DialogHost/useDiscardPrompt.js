@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirmation } from '../../components';
+import { useConfirmation } from './DialogHost';
 
 const DISCARD_DIALOG = {
   title: 'Discard your changes?',
