@@ -3,6 +3,7 @@ import { findUserByEmail } from '@bilberry/server/src/features/users/queries.js'
 import { createApiClient } from '../apiClient.js';
 import { signInShopper, TEST_LOGINS } from '../shoppers.js';
 import { seedLists } from './lists.js';
+import { seedNotifications } from './notifications.js';
 import { seedOffers } from './offers.js';
 import { seedProducts } from './products.js';
 import { seedPurchases } from './purchases.js';
@@ -40,6 +41,7 @@ export async function seedActivity({ urls, apiKeys }, { stores, products }) {
   await seedPurchases(context);
   await seedLists(context);
   await seedCookbooks(context);
+  await seedNotifications(context);
 }
 
 async function hasTestLogin(databaseUrl) {
