@@ -1,7 +1,7 @@
 import { splitSingularWords } from '../text.js';
 import { MAX_ITEM_NOTE_LENGTH, MAX_ITEM_QTY, MAX_ITEM_TEXT_LENGTH } from './limits.js';
 
-const NOTE_SEPARATOR = ' · ';
+const NOTE_SEPARATOR = '; ';
 const SYMBOLS = /\p{So}/gu;
 const WHITESPACE_AND_CONTROLS = /[\s\p{Cc}]+/gu;
 const LONE_SURROGATE = /^[\ud800-\udfff]$/;

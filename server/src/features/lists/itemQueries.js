@@ -12,7 +12,7 @@ export const SELECT_ITEMS = `
     item.added_by AS "addedBy", item.updated_by AS "updatedBy",
     ${formatInstantSql('item.created_at')} AS "createdAt",
     ${formatInstantSql('item.updated_at')} AS "updatedAt",
-    item.merged_into_id AS "mergedIntoId"
+    item.merged_into_id AS "mergedIntoId", item.sequence_number AS "sequenceNumber"
   FROM list_items item LEFT JOIN products product ON product.id = item.product_id`;
 
 /** Returns the deleted items among `itemIds` and among the items that those were merged into. */

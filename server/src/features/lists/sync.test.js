@@ -120,6 +120,18 @@ test('applies a change to a merged duplicate to the surviving item', async () =>
   );
 });
 
+test('returns a restored item at its original index', async () => {
+  const list = await createList(user);
+  const deletion = buildChange({ deleted: true });
+  await syncList(user, list, [deletion, buildChange({ text: 'Tea' })]);
+
+  const { items } = await syncList(user, list, [
+    { ...deletion, deleted: false, updatedAt: ONE_SECOND_LATER },
+  ]);
+
+  assert.equal(items[0].text, 'Milk');
+});
+
 test("retains a deleted item for 30 days by the server's clock", async () => {
   const list = await createList(user);
   const change = buildChange({ deleted: true, updatedAt: '2026-01-01T00:00:00Z' });

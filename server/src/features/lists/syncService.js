@@ -1,4 +1,5 @@
 import { mergeListChanges } from '@bilberry/domain';
+import { sortBy } from 'es-toolkit/array';
 import { enqueueListNotification } from '../notifications/triggerService.js';
 import { resolveChanges } from './changeService.js';
 import { listDeletedItems, upsertItems } from './itemQueries.js';
@@ -20,7 +21,8 @@ async function loadStoredItems(db, list, changes) {
   const listedIds = new Set(list.items.map((item) => item.id));
   const itemIds = changes.map((change) => change.id).filter((id) => !listedIds.has(id));
   if (itemIds.length === 0) return list.items;
-  return [...list.items, ...(await listDeletedItems(db, { listId: list.id, itemIds }))];
+  const deletedItems = await listDeletedItems(db, { listId: list.id, itemIds });
+  return sortBy([...list.items, ...deletedItems], ['sequenceNumber']);
 }
 
 async function applyChanges(context, list, { userId: editorId, changes: requestChanges }) {

@@ -27,6 +27,7 @@ export function AddBar({ text, onChangeText, onAdd, onScan }) {
         maxLength={MAX_ITEM_TEXT_LENGTH}
         returnKeyType="done"
         submitBehavior={hasText ? 'submit' : 'blurAndSubmit'}
+        // react-native-web reads only this older form of `submitBehavior`.
         blurOnSubmit={!hasText}
         onSubmitEditing={addText}
         trailing={hasText && clearButton}

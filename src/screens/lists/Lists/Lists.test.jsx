@@ -1,0 +1,117 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { advanceTime, failWithStatus, pressButton, renderApp } from '../../../testing';
+import { buildItem, buildListRoutes, renderList } from '../testing/fakeLists';
+
+const INVITE = {
+  code: 'ABCD2345',
+  url: 'https://api.bilberry.example/invites/ABCD2345',
+  expiresAt: '2027-01-18T10:00:00.000Z',
+};
+
+async function createListOffline() {
+  const app = await renderApp({ path: '/lists', routes: { 'GET /lists': { items: [] } } });
+  await pressButton('Create your first list');
+  act(() => app.device.update({ isOnline: false }));
+  fireEvent.changeText(screen.getByLabelText('List name'), 'Party');
+  await pressButton('Create list');
+  await app.restartApp();
+  return app;
+}
+
+async function openOptions(routes) {
+  const app = await renderList([], { routes });
+  await pressButton('Members and options');
+  return app;
+}
+
+async function submitInviteCode(joinHandler) {
+  const routes = {
+    ...buildListRoutes([buildItem('Milk')]),
+    'POST /invites/ABCD2345/join': joinHandler,
+  };
+  await renderApp({ path: '/invites', routes });
+  fireEvent.changeText(screen.getByLabelText('Invite code'), 'abcd 2345');
+  await pressButton('Join list');
+}
+
+test('shows a list that was created offline after a restart', async () => {
+  await createListOffline();
+
+  expect(screen.getByLabelText('Party, No items yet, waiting to sync')).toBeVisible();
+});
+
+test('warns about pending changes before a sign-out, and then erases them', async () => {
+  const { services } = await createListOffline();
+  await pressButton('Open menu');
+  await pressButton('Sign out');
+  const dialog = within(screen.getByLabelText('Sign out?'));
+  expect(dialog.getByText(/You will lose 1 list change /)).toBeVisible();
+
+  await act(async () => fireEvent.press(dialog.getByRole('button', { name: 'Sign out' })));
+
+  expect(await services.storage.getItem('bilberry:pendingLists:v1')).toBe('{}');
+});
+
+test('opens the list after joining with a typed code', async () => {
+  await submitInviteCode({ id: 'list-1', name: 'Weekly shop' });
+
+  expect(await screen.findByRole('checkbox', { name: 'Milk' })).toBeVisible();
+});
+
+test("shows the server's message for an unknown code", async () => {
+  await submitInviteCode(failWithStatus(404, { message: 'That invite has expired.' }));
+
+  expect(await screen.findByText('That invite has expired.')).toBeVisible();
+});
+
+test('passes the invite link to the share sheet', async () => {
+  const { device } = await openOptions({ 'POST /lists/list-1/invites': INVITE });
+  await pressButton(/Invite someone/);
+
+  await pressButton('Send invite link');
+
+  expect(device.getCalls('shareText')).toEqual([
+    'Join my shopping list “Weekly shop” on Bilberry: https://api.bilberry.example/invites/ABCD2345',
+  ]);
+});
+
+test('keeps the typed name when a rename fails offline', async () => {
+  const { device } = await openOptions();
+  act(() => device.update({ isOnline: false }));
+  await pressButton('Rename');
+  fireEvent.changeText(screen.getByLabelText('List name'), 'Party');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+  expect(screen.getByLabelText('List name')).toHaveDisplayValue('Party');
+});
+
+test('removes a member after a confirmation', async () => {
+  const route = 'DELETE /lists/list-1/members/user-2';
+  const { server } = await openOptions({ [route]: null });
+  await pressButton('Remove Marco');
+
+  await pressButton('Remove');
+
+  expect(server.getRequests(route)).toHaveLength(1);
+});
+
+test('names the next owner before the owner leaves', async () => {
+  await openOptions();
+
+  await pressButton('Leave list');
+
+  expect(screen.getByText(/Marco will become its owner/)).toBeVisible();
+});
+
+test('returns to the lists after deleting one', async () => {
+  const { server } = await openOptions({ 'DELETE /lists/list-1': null });
+  server.setRoutes({ 'GET /lists': { items: [] } });
+  await pressButton('Delete list');
+
+  await pressButton('Delete');
+  await advanceTime(0);
+
+  expect(screen.getByText('No lists yet')).toBeVisible();
+});
