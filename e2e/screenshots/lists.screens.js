@@ -92,3 +92,21 @@ test('invite page', async ({ page, createShopper }) => {
   await page.goto(url);
   await captureScreen(page, 'lists-invite-page');
 });
+
+test('adding ingredients', async ({ openApp, anna }) => {
+  const { items: recipes } = await anna.get('/recipes?q=tomato');
+  const page = await openApp({ shopper: anna, path: `/recipes/${recipes[0].id}` });
+  await pressButton(page, 'Add to list');
+  await captureScreen(page, 'lists-add-to-list');
+});
+
+test('unavailable lists', async ({ openApp, createShopper, stack }) => {
+  const list = await createList(await createShopper());
+  const page = await openApp({ shopper: await createShopper(), path: `/lists/${list.id}` });
+  await page.getByText('This list is no longer available').waitFor();
+  await captureScreen(page, 'lists-removed');
+
+  await blockApi(page, stack);
+  await pressButton(page, 'See my lists');
+  await captureScreen(page, 'lists-offline');
+});

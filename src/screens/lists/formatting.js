@@ -26,5 +26,13 @@ export function formatBarcodeText(ean) {
 export function describeItemProblem(item) {
   if (item.isOverLimit) return 'This list is full. Remove an item to add this one.';
   if (item.text !== formatBarcodeText(item.ean)) return undefined;
-  return item.isPending ? "We'll look it up once you're online" : 'Not in our catalogue';
+  return item.isPending ? 'Waiting to look it up' : 'Not in our catalogue';
+}
+
+/** Names the member who last changed `item`, unless that is the user or a former member. */
+export function describeItemEditor(item, members, userId) {
+  const editor = members.find((member) => member.userId === item.updatedBy);
+  if (!editor || editor.userId === userId) return undefined;
+  if (item.done) return `Ticked off by ${formatMemberName(editor)}`;
+  return `${item.updatedAt === item.createdAt ? 'Added' : 'Changed'} by ${formatMemberName(editor)}`;
 }

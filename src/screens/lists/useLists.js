@@ -3,10 +3,10 @@ import { useGetListsQuery } from './api';
 import { selectAreListsLoaded } from './store/cacheSlice';
 import { selectLists } from './store/selectors';
 import { retrySyncs } from './store/sync';
-import { selectFailedListIds, selectSyncStatus } from './store/syncSlice';
+import { selectRetryableListIds, selectSyncStatus } from './store/syncSlice';
 
 const selectFirstSyncError = (state) =>
-  selectSyncStatus(state, selectFailedListIds(state)[0]).error;
+  selectSyncStatus(state, selectRetryableListIds(state)[0]).error;
 
 /** Returns the user's `lists`, undefined until they first load, and a `query` for the banner. */
 export function useLists() {

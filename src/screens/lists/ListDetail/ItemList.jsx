@@ -1,19 +1,8 @@
 import { FlatList, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { EmptyState, PullToRefresh, Text, Touchable } from '../../../components';
-import { describeItemProblem, formatMemberName } from '../formatting';
-import { selectIsSyncBlocked, selectUserId } from '../store/selectors';
 import { ItemRow } from './ItemRow';
 import { ListNotices } from './ListNotices';
 import { useStyles } from './styles';
-
-/** Names the member who last changed `item`, unless that is the user or a former member. */
-function describeEditor(item, members, userId) {
-  const editor = members.find((member) => member.userId === item.updatedBy);
-  if (!editor || editor.userId === userId) return undefined;
-  if (item.done) return `Ticked off by ${formatMemberName(editor)}`;
-  return `${item.updatedAt === item.createdAt ? 'Added' : 'Changed'} by ${formatMemberName(editor)}`;
-}
 
 function SectionHeading({ title, onClear }) {
   const styles = useStyles();
@@ -36,26 +25,13 @@ function SectionHeading({ title, onClear }) {
 /** Draws the current items of `list` at their positions in `layout`, which may be locked. */
 export function ItemList({ list, layout, layoutLock, actions, onEdit, onRefresh }) {
   const styles = useStyles();
-  const userId = useSelector(selectUserId);
-  const isSyncBlocked = useSelector((state) => selectIsSyncBlocked(state, list.id));
   const itemsById = new Map(list.items.map((item) => [item.id, item]));
   const clearDoneItems = () => actions.deleteItems(list.items.filter((item) => item.done));
 
   function renderRow({ item: { key, title, isClearable, ...row } }) {
     if (title) return <SectionHeading title={title} onClear={isClearable && clearDoneItems} />;
     const item = itemsById.get(key) ?? row.item;
-    const isUnsynced = Boolean(item.isPending) && isSyncBlocked;
-    const status = isUnsynced ? 'Waiting to sync' : describeEditor(item, list.members, userId);
-    return (
-      <ItemRow
-        {...row}
-        item={item}
-        status={describeItemProblem(item) ?? status}
-        isUnsynced={isUnsynced}
-        actions={actions}
-        onEdit={onEdit}
-      />
-    );
+    return <ItemRow {...row} item={item} actions={actions} onEdit={onEdit} />;
   }
 
   return (

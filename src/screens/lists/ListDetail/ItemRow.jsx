@@ -9,6 +9,10 @@ import { useStyles } from './styles';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 const SWIPE_THRESHOLD = 96;
+// Wider than any screen, which leaves a drag to the right to the system's back gesture.
+const RIGHT_DRAG_OFFSET = 10_000;
+
+const joinPhrases = (...phrases) => phrases.filter(Boolean).join(' · ');
 
 function DeleteAction() {
   return (
@@ -19,6 +23,23 @@ function DeleteAction() {
 }
 
 const renderDeleteAction = () => <DeleteAction />;
+
+function ItemTexts({ item, details, status }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.fill}>
+      <Text variant="strong" numberOfLines={4} style={item.done && styles.doneText}>
+        {item.text}
+      </Text>
+      {details !== '' && <Text variant="caption">{details}</Text>}
+      {status && (
+        <Text variant="caption" {...(item.isOverLimit ? { color: 'error' } : { numberOfLines: 1 })}>
+          {status}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 /** Tap to tick, tap the quantity or hold to edit, and swipe left to delete. */
 export const ItemRow = memo(function ItemRow({
@@ -35,7 +56,7 @@ export const ItemRow = memo(function ItemRow({
   const styles = useStyles();
   const deleteItem = useCallback(() => actions.deleteItems([item]), [actions, item]);
   const chosenOfferLabel = !item.productId && promotion?.label !== item.text && promotion?.label;
-  const caption = [chosenOfferLabel, item.note, status].filter(Boolean).join(' · ');
+  const details = joinPhrases(chosenOfferLabel, item.note);
   const offerHint = promotion || candidateCount > 0 ? ', see offers' : '';
 
   return (
@@ -43,6 +64,7 @@ export const ItemRow = memo(function ItemRow({
       <Swipeable
         renderRightActions={renderDeleteAction}
         rightThreshold={SWIPE_THRESHOLD}
+        dragOffsetFromLeftEdge={RIGHT_DRAG_OFFSET}
         onSwipeableWillOpen={deleteItem}
         childrenContainerStyle={styles.row}
       >
@@ -50,7 +72,7 @@ export const ItemRow = memo(function ItemRow({
           role="checkbox"
           aria-checked={item.done}
           aria-label={item.text}
-          accessibilityHint={caption}
+          accessibilityHint={joinPhrases(details, status)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={deleteItem}
           onPress={() => actions.toggleItemDone(item)}
@@ -63,20 +85,7 @@ export const ItemRow = memo(function ItemRow({
             color={item.done ? 'success' : 'outline'}
           />
           <ItemImage url={item.imageUrl ?? promotion?.imageUrl} />
-          <View style={styles.fill}>
-            <Text
-              variant={item.done ? 'body' : 'strong'}
-              numberOfLines={2}
-              style={item.done && styles.doneText}
-            >
-              {item.text}
-            </Text>
-            {caption !== '' && (
-              <Text variant="caption" color={item.isOverLimit ? 'error' : undefined}>
-                {caption}
-              </Text>
-            )}
-          </View>
+          <ItemTexts item={item} details={details} status={status} />
         </Touchable>
         <Touchable
           aria-label={`Edit ${item.text}, quantity ${item.qty}${offerHint}`}

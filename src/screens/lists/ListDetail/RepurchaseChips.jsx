@@ -26,10 +26,10 @@ function useUnlistedSuggestions(items) {
   return (data?.items ?? []).filter(({ id }) => !listedProductIds.includes(id));
 }
 
-export function RepurchaseChips({ items, onAdd }) {
+export function RepurchaseChips({ items, isHidden, onAdd }) {
   const styles = useStyles();
   const products = useUnlistedSuggestions(items);
-  if (products.length === 0) return null;
+  if (isHidden || products.length === 0) return null;
 
   return (
     <ScrollView

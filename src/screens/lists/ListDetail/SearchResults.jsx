@@ -1,4 +1,4 @@
-import { containsWordPrefixes, isSameListItem } from '@bilberry/domain';
+import { containsWordPrefixes, isSameListItem, normalizeText } from '@bilberry/domain';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -18,9 +18,10 @@ const MAX_KNOWN_ITEM_COUNT = 4;
 
 /** Returns `{ addition, hint }` for the typed `text`, the user's own items and the `products`. */
 function buildResults(text, lists, products) {
+  const hasWords = normalizeText(text) !== '';
   const knownItems = lists
     .flatMap((list) => list.items)
-    .filter((item) => containsWordPrefixes(item.text, text))
+    .filter((item) => hasWords && containsWordPrefixes(item.text, text))
     .slice(0, MAX_KNOWN_ITEM_COUNT);
   const matches = [
     ...knownItems.map((item) => ({

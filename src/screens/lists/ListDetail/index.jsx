@@ -64,7 +64,7 @@ function ListContent({ list, sync }) {
       }
       footer={
         <>
-          <RepurchaseChips items={list.items} onAdd={actions.addItem} />
+          <RepurchaseChips items={list.items} isHidden={isSearching} onAdd={actions.addItem} />
           <AddBar
             text={text}
             onChangeText={setText}

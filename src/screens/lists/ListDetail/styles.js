@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { createStyles } from '../../../theme';
 
-// Fits a title and a caption, so that a caption which appears does not move the rows below it.
 const MIN_ROW_HEIGHT = 56;
 
 export const useStyles = createStyles(({ colors, spacing }) => ({

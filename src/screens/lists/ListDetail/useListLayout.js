@@ -1,20 +1,9 @@
 import { groupItemsByAisle } from '@bilberry/domain';
+import { useSelector } from 'react-redux';
+import { describeItemEditor, describeItemProblem } from '../formatting';
+import { selectIsSyncBlocked, selectUserId } from '../store/selectors';
 import { useItemOffers } from './useItemOffers';
 import { useReceiptMatch } from './useReceiptMatch';
-
-function buildItemRows(items, findItemOffers) {
-  return items.map((item, index) => {
-    const { promotion, candidates = [] } = item.done ? {} : findItemOffers(item);
-    return {
-      key: item.id,
-      item,
-      promotion,
-      candidateCount: candidates.length,
-      isFirst: index === 0,
-      isLast: index === items.length - 1,
-    };
-  });
-}
 
 function buildSections(items, categoryOrder) {
   const acceptedItems = items.filter((item) => !item.isOverLimit);
@@ -35,14 +24,33 @@ function buildSections(items, categoryOrder) {
 }
 
 /**
- * Returns everything that decides where a row of `list` is drawn. `rows` holds the section headings
+ * Returns everything that decides the order and height of the rows. `rows` holds the headings
  * and the items in one array, so that an item keeps its component when it changes section.
  */
 export function useListLayout(list) {
   const { store, findItemOffers } = useItemOffers();
+  const userId = useSelector(selectUserId);
+  const isSyncBlocked = useSelector((state) => selectIsSyncBlocked(state, list.id));
+
+  function buildItemRow(item, index, sectionItems) {
+    const { promotion, candidates = [] } = item.done ? {} : findItemOffers(item);
+    const isUnsynced = Boolean(item.isPending) && isSyncBlocked;
+    const status = isUnsynced ? 'Waiting to sync' : describeItemEditor(item, list.members, userId);
+    return {
+      key: item.id,
+      item,
+      promotion,
+      candidateCount: candidates.length,
+      status: describeItemProblem(item) ?? status,
+      isUnsynced,
+      isFirst: index === 0,
+      isLast: index === sectionItems.length - 1,
+    };
+  }
+
   const rows = buildSections(list.items, store?.categoryOrder).flatMap(({ items, ...heading }) => [
     heading,
-    ...buildItemRows(items, findItemOffers),
+    ...items.map(buildItemRow),
   ]);
   const offers = rows
     .filter((row) => row.promotion)

@@ -37,7 +37,7 @@ export function useListRemoval(list) {
   });
 
   async function confirmRemoval(sendRemoval, dialog) {
-    const title = `${dialog.confirmLabel} ${list.name}?`;
+    const title = `${dialog.confirmLabel} “${list.name}”?`;
     if (await requestConfirmation({ ...dialog, title, isDestructive: true })) {
       await listRemoval.submit(sendRemoval);
     }

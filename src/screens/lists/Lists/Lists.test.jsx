@@ -41,8 +41,8 @@ test('shows a list that was created offline after a restart', async () => {
 });
 
 test('warns about pending changes before a sign-out, and then erases them', async () => {
-  const { services } = await createListOffline();
-  await pressButton('Open menu');
+  const { services, restartApp } = await createListOffline();
+  await restartApp({ initialUrl: 'bilberry://profile' });
   await pressButton('Sign out');
   const dialog = within(screen.getByLabelText('Sign out?'));
   expect(dialog.getByText(/You will lose 1 list change /)).toBeVisible();

@@ -13,7 +13,7 @@ import {
   selectSendableChanges,
 } from './selectors';
 import {
-  selectFailedListIds,
+  selectRetryableListIds,
   selectSyncStatus,
   syncFailed,
   syncQueued,
@@ -108,7 +108,7 @@ export function retrySyncs(options) {
       (listId) =>
         !selectCachedList(state, listId) || selectSendableChanges(state, listId).length > 0,
     );
-    return dispatch(syncLists([...pendingListIds, ...selectFailedListIds(state)], options));
+    return dispatch(syncLists([...pendingListIds, ...selectRetryableListIds(state)], options));
   };
 }
 

@@ -37,12 +37,12 @@ export const listSyncSlice = createSlice({
       .addMatcher(isSessionEnd, () => INITIAL_STATE),
   selectors: {
     selectSyncStatus: (state, listId) => state.statusByListId[listId] ?? IDLE_STATUS,
-    selectFailedListIds: ({ statusByListId }) =>
-      Object.keys(statusByListId).filter((listId) => statusByListId[listId].error),
+    selectRetryableListIds: ({ statusByListId }) =>
+      Object.keys(statusByListId).filter((listId) => statusByListId[listId].error?.isRetryable),
     selectHasStorageError: (state) => state.hasStorageError,
   },
 });
 
 export const { syncStarted, syncQueued, syncFailed, storageWriteSettled } = listSyncSlice.actions;
-export const { selectSyncStatus, selectFailedListIds, selectHasStorageError } =
+export const { selectSyncStatus, selectRetryableListIds, selectHasStorageError } =
   listSyncSlice.selectors;
