@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createStore } from '../../../testing/factories.js';
 import { prepareCheckout, startWalletTestServer } from '../../../testing/wallet.js';
-import { deleteWalletData, exportWalletData } from '../wallet/accountService.js';
+import { exportWalletData } from '../wallet/accountService.js';
 
 const server = await startWalletTestServer();
 const { ledger, setFault } = server.gateway;
@@ -11,10 +11,6 @@ const { ledger, setFault } = server.gateway;
 async function createApprovedPayment() {
   const checkout = await prepareCheckout(server);
   return { ...checkout, chargeKey: (await checkout.sendPayment()).json().chargeKey };
-}
-
-function unlinkUser(user) {
-  return server.db.runTransaction((db) => deleteWalletData({ ...server.context, db }, user.id));
 }
 
 test('returns part of a payment to the card', async () => {
@@ -104,7 +100,7 @@ test('a declined refund releases its amount', async (testContext) => {
 test('an unlinked payment replays without a card number', async () => {
   const checkout = await createApprovedPayment();
 
-  await unlinkUser(checkout.user);
+  await checkout.user.delete('/me');
 
   const { status, cardNumber } = (await checkout.sendPayment()).json();
   assert.deepEqual({ status, cardNumber }, { status: 'approved', cardNumber: null });
@@ -113,7 +109,7 @@ test('an unlinked payment replays without a card number', async () => {
 test('an unlinked payment can be refunded after its card is detached', async () => {
   const checkout = await createApprovedPayment();
 
-  await unlinkUser(checkout.user);
+  await checkout.user.delete('/me');
   await server.runDueJobs();
 
   assert.equal(ledger.findMethod(checkout.card.providerToken), undefined);
