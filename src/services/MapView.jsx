@@ -12,7 +12,8 @@ const PROVIDER = Constants.expoConfig.extra.hasIosGoogleMapsKey
 /**
  * A map that fills its parent and moves to `region`, `{ lat, lng, latSpan, lngSpan }`, whenever
  * those values change. `markers` is an array of `{ id, name, lat, lng }`. A pressed marker shows
- * its name in a callout. Both callbacks receive the marker's `id`.
+ * its name in a callout. Both callbacks receive the marker's `id`. Google Maps on iOS does not
+ * report a press on its default callout, so `onCalloutPress` must not be the only way to act.
  */
 export function MapView({
   region,
