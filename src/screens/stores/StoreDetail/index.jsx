@@ -4,6 +4,8 @@ import { IconButton, QueryFallback, Screen } from '../../../components';
 import { useNow } from '../../../utils/hooks/useNow';
 import { FlyerRail } from '../../flyers/FlyerRail';
 import { OfferPreview } from '../../flyers/OfferPreview';
+import { useStoreFlyers } from '../../flyers/useStoreFlyers';
+import { useStorePromotions } from '../../flyers/useStorePromotions';
 import { selectListedStore } from '../api';
 import { useStore } from '../useStore';
 import { LabelCard } from './LabelCard';
@@ -33,6 +35,9 @@ export function StoreDetail({ route }) {
   const listedStore = useSelector((state) => selectListedStore(state, storeId));
   const store = query.error?.code === 'STORE_NOT_FOUND' ? undefined : (query.data ?? listedStore);
   const { isFavourite, favouriteUpdate } = useFavouriteToggle(store);
+  const flyersQuery = useStoreFlyers({ id: storeId }).query;
+  const promotionsQuery = useStorePromotions({ id: storeId }).query;
+  const queries = [query, flyersQuery, promotionsQuery];
 
   const favouriteButton = (
     <IconButton
@@ -49,8 +54,8 @@ export function StoreDetail({ route }) {
       title={store?.name ?? 'Store'}
       subtitle={store?.city}
       actions={store && favouriteButton}
-      requests={[favouriteUpdate, query]}
-      onRefresh={query.refetch}
+      requests={[favouriteUpdate, ...queries]}
+      onRefresh={() => Promise.all(queries.map(({ refetch }) => refetch()))}
     >
       {store ? <StoreSections store={store} /> : <QueryFallback query={query} />}
     </Screen>
