@@ -8,7 +8,7 @@ const DISCOUNT_INTERVAL = 5;
 const REGULAR_PRODUCTS = [
   { name: 'Whole milk 1 l', price: '1.25', interval: 1, qty: 2 },
   { name: 'Bananas', price: '1.49', interval: 1 },
-  { name: 'Sourdough loaf', price: '3.20', interval: 1 },
+  { name: 'Sourdough loaf', price: '3.65', interval: 1 },
   { name: 'Free-range eggs', price: '2.89', interval: 1 },
   { name: 'Ground coffee 227 g', price: '4.49', interval: 2 },
   { name: 'Carrots', price: '0.99', interval: 2 },

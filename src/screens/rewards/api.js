@@ -32,15 +32,20 @@ const rewardsApi = api
     }),
   });
 
-export const { useCreateRedemptionMutation, useCancelRedemptionMutation } = rewardsApi;
+export const { useCancelRedemptionMutation } = rewardsApi;
+
+/** Returns the mutation that creates a redemption. All callers share its last result. */
+export function useRedemptionMutation() {
+  return rewardsApi.useCreateRedemptionMutation({ fixedCacheKey: 'lastRedemption' });
+}
 
 export function useRewards() {
   const query = useCachedQuery(rewardsApi.endpoints.getRewards);
   return { query, rewards: query.data?.items };
 }
 
-export function useRedemptions() {
-  const query = useCachedQuery(rewardsApi.endpoints.getRedemptions);
+export function useRedemptions(options) {
+  const query = useCachedQuery(rewardsApi.endpoints.getRedemptions, undefined, options);
   const redemptions = getPagedItems(query.data);
   const pendingCount = redemptions?.filter(({ status }) => status === 'pending').length ?? 0;
   return { query, redemptions, pendingCount };

@@ -14,7 +14,7 @@ function useRewardsHint(pointsBalance) {
 
   const redeemableRewards = rewards.filter((reward) => !countMissingPoints(reward, pointsBalance));
   if (redeemableRewards.length > 0) return `${redeemableRewards.length} within your balance`;
-  return 'See what your points can get you';
+  return 'Browse the catalogue';
 }
 
 function useStatementHint() {

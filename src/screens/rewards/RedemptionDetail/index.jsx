@@ -1,33 +1,25 @@
-import { useEffect } from 'react';
-import { useDispatch } from 'react-redux';
 import { Button, Card, Screen, Text, useConfirmation } from '../../../components';
 import { useFullBrightness } from '../../../utils/hooks/useFullBrightness';
 import { useNow } from '../../../utils/hooks/useNow';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { Barcode } from '../../loyalty/Barcode';
 import { formatPoints } from '../../loyalty/formatting';
-import { useCancelRedemptionMutation, useRedemptions } from '../api';
+import { useCancelRedemptionMutation } from '../api';
 import { MissingItemFallback } from '../MissingItemFallback';
 import { RedemptionCard } from '../RedemptionCard';
 import { isCollectable } from '../redemptionStatus';
-import { redemptionResolved } from '../slice';
+import { useRedemption } from './useRedemption';
 
 export function RedemptionDetail({ navigation, route }) {
   const { redemptionId } = route.params;
-  const dispatch = useDispatch();
   const now = useNow();
   const requestConfirmation = useConfirmation();
-  const { query, redemptions } = useRedemptions();
+  const { query, redemption } = useRedemption(redemptionId);
   const [cancelRedemption] = useCancelRedemptionMutation();
   const cancellation = useSubmission(() => cancelRedemption(redemptionId).unwrap());
-  const redemption = redemptions?.find(({ id }) => id === redemptionId);
   const isLoaded = redemption !== undefined;
   const hasCode = isLoaded && isCollectable(redemption, now);
   useFullBrightness(hasCode);
-
-  useEffect(() => {
-    if (isLoaded) dispatch(redemptionResolved(redemptionId));
-  }, [dispatch, isLoaded, redemptionId]);
 
   async function confirmCancellation() {
     const isConfirmed = await requestConfirmation({
