@@ -2,15 +2,22 @@ import { sendInBatches, sendStoreNewsBatch } from '../notifications/broadcastSer
 import { deleteNotificationsByKey } from '../notifications/queries.js';
 import { emitInboxChanged } from '../notifications/service.js';
 import { findStoreIdsByCode } from '../promotions/adminQueries.js';
-import { findAnnouncement, lockAnnouncement, updateAnnouncementProgress } from './queries.js';
+import {
+  findAnnouncement,
+  increaseRecipientCount,
+  lockAnnouncement,
+  markAnnouncementSent,
+} from './queries.js';
 
 function getDeduplicationKey(announcementId) {
   return `announcement:${announcementId}`;
 }
 
-export async function sendAnnouncement(context, { id }) {
-  const { title, body, storeCodes } = await findAnnouncement(context.db, id);
-  const storeIds = storeCodes && [...(await findStoreIdsByCode(context.db, storeCodes)).values()];
+async function sendAnnouncementBatch(context, { id, storeId, afterUserId }) {
+  // The lock makes a withdrawal wait for this batch, so that its recall sees every row.
+  const { title, body, isWithdrawn } = await lockAnnouncement(context.db, id);
+  if (isWithdrawn) return null;
+
   // The inbox shows the whole text, so it is the subject.
   const message = {
     deduplicationKey: getDeduplicationKey(id),
@@ -18,18 +25,21 @@ export async function sendAnnouncement(context, { id }) {
     body,
     path: '/notifications',
   };
+  const batch = await sendStoreNewsBatch(context, { storeId, afterUserId, message });
+  await increaseRecipientCount(context.db, { id, addedCount: batch.userIds.length });
+  return batch.lastUserId;
+}
 
-  await sendInBatches(context, async (batchContext, afterUserId) => {
-    const { db, clock } = batchContext;
-    // The lock makes a withdrawal wait for this batch, so that its recall sees every row.
-    const { isWithdrawn } = await lockAnnouncement(db, id);
-    if (isWithdrawn) return null;
-
-    const batch = await sendStoreNewsBatch(batchContext, { storeIds, afterUserId, message });
-    const sentAt = batch.lastUserId ? null : clock.now();
-    await updateAnnouncementProgress(db, { id, addedCount: batch.userIds.length, sentAt });
-    return batch.lastUserId;
-  });
+export async function sendAnnouncement(context, { id }) {
+  const { db, clock } = context;
+  const { storeCodes } = await findAnnouncement(db, id);
+  const storeIds = storeCodes ? (await findStoreIdsByCode(db, storeCodes)).values() : [null];
+  for (const storeId of storeIds) {
+    await sendInBatches(context, (batchContext, afterUserId) =>
+      sendAnnouncementBatch(batchContext, { id, storeId, afterUserId }),
+    );
+  }
+  await markAnnouncementSent(db, { id, now: clock.now() });
 }
 
 export async function recallAnnouncement(context, { id }) {

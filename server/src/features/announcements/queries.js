@@ -16,7 +16,10 @@ export function findAnnouncement(db, id) {
 }
 
 export function lockAnnouncement(db, id) {
-  return db.queryRow(`SELECT ${COLUMNS} FROM announcements WHERE id = $1 FOR UPDATE`, [id]);
+  return db.queryRow(
+    'SELECT title, body, is_withdrawn FROM announcements WHERE id = $1 FOR UPDATE',
+    [id],
+  );
 }
 
 export function listAnnouncements(db, { after, limit }) {
@@ -27,11 +30,18 @@ export function listAnnouncements(db, { after, limit }) {
   );
 }
 
-export async function updateAnnouncementProgress(db, { id, addedCount, sentAt }) {
-  await db.query(
-    'UPDATE announcements SET recipient_count = recipient_count + $2, sent_at = $3 WHERE id = $1',
-    [id, addedCount, sentAt],
-  );
+export async function increaseRecipientCount(db, { id, addedCount }) {
+  await db.query('UPDATE announcements SET recipient_count = recipient_count + $2 WHERE id = $1', [
+    id,
+    addedCount,
+  ]);
+}
+
+export async function markAnnouncementSent(db, { id, now }) {
+  await db.query('UPDATE announcements SET sent_at = $2 WHERE id = $1 AND NOT is_withdrawn', [
+    id,
+    now,
+  ]);
 }
 
 export function markAnnouncementWithdrawn(db, id) {

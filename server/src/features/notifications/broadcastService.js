@@ -6,12 +6,12 @@ const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 /**
  * Stores `message`, `{ deduplicationKey, title, body, path }`, for one batch of the store news
- * subscribers of `storeIds`, or of the whole chain if that is null.
- * Returns `{ userIds, lastUserId }`, where `lastUserId` is null after the last batch.
+ * subscribers of `storeId`, or of the whole chain if that is null.
+ * Returns `{ userIds, lastUserId }`, where `lastUserId` is null for the last batch.
  */
-export async function sendStoreNewsBatch(context, { storeIds, afterUserId, message }) {
+export async function sendStoreNewsBatch(context, { storeId, afterUserId, message }) {
   const now = context.clock.now();
-  const params = { storeIds, afterUserId, limit: BATCH_SIZE, message, now };
+  const params = { storeId, afterUserId, limit: BATCH_SIZE, message, now };
   const batch = await insertStoreNews(context.db, params);
   emitInboxChanged(context, batch.userIds);
   return batch;

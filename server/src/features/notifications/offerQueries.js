@@ -1,6 +1,7 @@
 /**
  * Lists the next `limit` users after `afterUserId` who have offers turned on for `storeId` and
  * have had no offer message on `date`, each with the open items of all of their lists.
+ * The subqueries keep the planner from reading the whole chain's rows for each store.
  */
 export function listOfferSubscribers(db, { storeId, date, afterUserId, limit }) {
   return db.query(
@@ -10,10 +11,9 @@ export function listOfferSubscribers(db, { storeId, date, afterUserId, limit }) 
         FROM list_members JOIN list_items USING (list_id)
         WHERE list_members.user_id = users.id AND NOT done AND NOT deleted) AS open_items
      FROM users
-     JOIN notification_preferences AS preferences ON preferences.user_id = users.id
-     LEFT JOIN sent_offers ON sent_offers.user_id = users.id
-     WHERE favourite_store_id = $1 AND offers AND (sent_on IS NULL OR sent_on < $2)
-       AND users.id > $3
+     LEFT JOIN LATERAL (SELECT * FROM sent_offers WHERE user_id = users.id LIMIT 1) AS sent ON true
+     WHERE favourite_store_id = $1 AND users.id > $3 AND (sent_on IS NULL OR sent_on < $2)
+       AND (SELECT offers FROM notification_preferences WHERE user_id = users.id)
      ORDER BY users.id LIMIT $4`,
     [storeId, date, afterUserId, limit],
   );

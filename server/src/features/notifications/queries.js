@@ -1,7 +1,9 @@
+// As a join, the toggle makes the planner read the whole chain's preferences for each store.
 function buildStoreNewsInsert(storeCondition) {
   return `WITH recipients AS (
-      SELECT id FROM users JOIN notification_preferences ON user_id = id
-      WHERE store_news AND id > $1 AND user_id > $1 AND ${storeCondition}
+      SELECT id FROM users
+      WHERE ${storeCondition} AND id > $1
+        AND (SELECT store_news FROM notification_preferences WHERE user_id = users.id)
       ORDER BY id LIMIT $2
     ), inserted AS (
       INSERT INTO notifications (user_id, kind, deduplication_key, title, body, path, created_at)
@@ -10,11 +12,11 @@ function buildStoreNewsInsert(storeCondition) {
       RETURNING user_id
     )
     SELECT ARRAY(SELECT user_id FROM inserted) AS user_ids,
-      (SELECT id FROM recipients ORDER BY id DESC LIMIT 1) AS last_user_id`;
+      (SELECT id FROM recipients ORDER BY id OFFSET $2 - 1) AS last_user_id`;
 }
 
 const INSERT_FOR_CHAIN = buildStoreNewsInsert('true');
-const INSERT_FOR_STORES = buildStoreNewsInsert('favourite_store_id = ANY($8)');
+const INSERT_FOR_STORE = buildStoreNewsInsert('favourite_store_id = $8');
 
 /**
  * Inserts each of `notifications` whose user has none with that `deduplicationKey`, and returns
@@ -36,14 +38,14 @@ export async function insertNotifications(db, { notifications, now }) {
 
 /**
  * Inserts `message` for the next `limit` users after `afterUserId` who have store news turned on
- * and whose favourite store is one of `storeIds`, or any if that is null.
- * Returns `{ userIds, lastUserId }`: the users who did not have it yet, and the last one selected.
+ * and whose favourite store is `storeId`, or any if that is null.
+ * Returns `{ userIds, lastUserId }`: the users who did not have it yet, and the last of a full batch.
  */
-export function insertStoreNews(db, { storeIds, afterUserId, limit, message, now }) {
+export function insertStoreNews(db, { storeId, afterUserId, limit, message, now }) {
   const { deduplicationKey, title, body, path } = message;
   const values = [afterUserId, limit, deduplicationKey, title, body, path, now];
-  return storeIds
-    ? db.queryRow(INSERT_FOR_STORES, [...values, storeIds])
+  return storeId
+    ? db.queryRow(INSERT_FOR_STORE, [...values, storeId])
     : db.queryRow(INSERT_FOR_CHAIN, values);
 }
 

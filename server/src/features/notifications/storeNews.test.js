@@ -133,3 +133,15 @@ test('sends a special day again only if its hours change', async () => {
 
   assert.equal((await readInboxBodies(user))[0], '14 January (open 08:00–12:00).');
 });
+
+test('corrects a special day that is cancelled after it was sent', async () => {
+  const specialDays = [{ date: '2027-01-13', closed: true }];
+  const { user, storeCode } = await createStoreWithSubscriber({ specialDays });
+  await server.runDueJobs();
+
+  await createStore(server, { storeCode, specialDays: [] });
+  server.clock.advanceTime({ minutes: 1 });
+  await server.runDueJobs();
+
+  assert.equal((await readInboxBodies(user))[0], '13 January (usual hours).');
+});

@@ -10,7 +10,7 @@ const MAX_NAMED_DATE_COUNT = 3;
 
 function sendToSubscribers(context, store, message) {
   return sendInBatches(context, async (batchContext, afterUserId) => {
-    const params = { storeIds: [store.id], afterUserId, message };
+    const params = { storeId: store.id, afterUserId, message };
     return (await sendStoreNewsBatch(batchContext, params)).lastUserId;
   });
 }
@@ -32,8 +32,9 @@ async function sendFlyers(context, store, sentIds) {
 
 /** Sends the due special days that differ from `sentHours`, and returns the hours sent so far. */
 async function sendSpecialDays(context, store, sentHours) {
-  const upcomingHours = getUpcomingSpecialHours(store, store.today);
-  const dates = getDueDates({ upcomingHours, sentHours, today: store.today });
+  const { today } = store;
+  const upcomingHours = getUpcomingSpecialHours(store, { sentHours, today });
+  const dates = getDueDates({ upcomingHours, sentHours, today });
   if (dates.length === 0) return sentHours;
 
   const summaries = dates.map((date) => `${formatDate(date)} (${upcomingHours[date]})`);
