@@ -1,5 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, failWithNetworkError, pressButton, renderApp } from '../../testing';
+import {
+  advanceTime,
+  failWithNetworkError,
+  pressButton,
+  renderApp,
+  TEST_USER,
+} from '../../testing';
+import { RIVERSIDE } from '../stores/testing';
 import { buildInbox, buildNotification, DEFAULT_PREFERENCES } from './testing';
 
 const NOTIFICATION = buildNotification();
@@ -136,5 +143,51 @@ describe('settings', () => {
     await act(async () => device.update({ isForeground: true }));
 
     expect(isSwitchDisabled(await findOffersSwitch())).toBe(false);
+  });
+});
+
+describe('invitation', () => {
+  const INVITATION_TITLE = 'Hear from Bilberry Riverside?';
+
+  async function chooseFavouriteStore(device) {
+    const app = await renderWithInbox({
+      path: '/stores/store-1',
+      device,
+      routes: {
+        'GET /stores/store-1': RIVERSIDE,
+        'PATCH /me': ({ data }) => ({ ...TEST_USER, ...data }),
+      },
+    });
+    await pressButton('Set as favourite store');
+    await screen.findByText(INVITATION_TITLE);
+    return app;
+  }
+
+  test('turns on offers and store news when accepted', async () => {
+    const { server } = await chooseFavouriteStore();
+
+    await pressButton('Turn on');
+
+    const [{ data }] = server.getRequests('PUT /me/notification-preferences');
+    expect(data).toEqual({ offers: true, storeNews: true });
+  });
+
+  test('turns nothing on if the system prompt is denied', async () => {
+    const { server } = await chooseFavouriteStore({ promptAnswer: 'denied' });
+
+    await pressButton('Turn on');
+
+    expect(server.getRequests('PUT /me/notification-preferences')).toEqual([]);
+  });
+
+  test('is not shown again after it was declined', async () => {
+    await chooseFavouriteStore();
+    await pressButton('Not now');
+
+    await pressButton('Remove as favourite store');
+    await pressButton('Set as favourite store');
+    await advanceTime(0);
+
+    expect(screen.queryByText(INVITATION_TITLE)).toBeNull();
   });
 });

@@ -11,11 +11,9 @@ import {
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { openTab } from '../../../utils/navigation';
 import { selectUser, signedOut } from '../../../utils/session/slice';
-import {
-  useDeleteAccountMutation,
-  useGetDeletionSummaryQuery,
-  useHandOverListMutation,
-} from '../api';
+import { useGetListsQuery, useLeaveListMutation } from '../../lists/api';
+import { useLoyaltyCard } from '../../loyalty/useLoyaltyCard';
+import { useDeleteAccountMutation } from '../api';
 import { DeletedData } from './DeletedData';
 import { buildDeletionDialog, buildHandoverDialog } from './dialogs';
 import { SharedLists } from './SharedLists';
@@ -24,13 +22,21 @@ export function DeleteAccount({ navigation }) {
   const dispatch = useDispatch();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  const query = useGetDeletionSummaryQuery(useSelector(selectUser).id);
-  const summary = query.data;
-  const [handOverList] = useHandOverListMutation();
+  const user = useSelector(selectUser);
+  const cardQuery = useLoyaltyCard();
+  const listsQuery = useGetListsQuery();
+  const [leaveList] = useLeaveListMutation();
   const [deleteAccount] = useDeleteAccountMutation();
 
+  const pointsBalance = cardQuery.data?.pointsBalance;
+  const sharedLists =
+    listsQuery.data?.items.filter((list) => list.ownerId === user.id && list.memberCount > 1) ?? [];
+  // The confirmation must not understate the loss, so a cached copy is not enough.
+  const isUpToDate = [cardQuery, listsQuery].every(({ status }) => status === 'fulfilled');
+
   const handover = useSubmission(async (list) => {
-    await handOverList(list.id).unwrap();
+    await leaveList(list.id).unwrap();
+    await listsQuery.refetch();
     showToast({ message: `“${list.name}” has a new owner.` });
   });
   const deletion = useSubmission(async () => {
@@ -45,7 +51,8 @@ export function DeleteAccount({ navigation }) {
   }
 
   async function confirmDeletion() {
-    if (await requestConfirmation(buildDeletionDialog(summary))) await deletion.submit();
+    const dialog = buildDeletionDialog({ pointsBalance, sharedLists });
+    if (await requestConfirmation(dialog)) await deletion.submit();
   }
 
   const footer = (
@@ -54,7 +61,7 @@ export function DeleteAccount({ navigation }) {
       <Button
         label="Delete account"
         variant="danger"
-        disabled={!summary || query.isFetching || handover.isPending}
+        disabled={!isUpToDate || handover.isPending}
         isPending={deletion.isPending}
         onPress={confirmDeletion}
       />
@@ -62,12 +69,14 @@ export function DeleteAccount({ navigation }) {
   );
 
   return (
-    <Screen title="Delete my account" requests={[deletion, handover, query]} footer={footer}>
-      {summary?.sharedLists.length > 0 && (
-        <SharedLists lists={summary.sharedLists} onHandOver={confirmHandover} />
-      )}
+    <Screen
+      title="Delete my account"
+      requests={[deletion, handover, cardQuery, listsQuery]}
+      footer={footer}
+    >
+      {sharedLists.length > 0 && <SharedLists lists={sharedLists} onHandOver={confirmHandover} />}
       <SectionTitle title="What you will lose" />
-      <DeletedData pointsBalance={summary?.pointsBalance} />
+      <DeletedData pointsBalance={pointsBalance} />
       <Text variant="caption">
         We keep receipts and payments for our accounts, with nothing that links them to you. You can
         still get a refund with your paper receipt.

@@ -1,21 +1,13 @@
 import { useForm } from 'react-hook-form';
-import { Button, FormModal, useConfirmation } from '../../../components';
+import { Button, FormModal } from '../../../components';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { useUpdateUserMutation } from '../../../utils/session/api';
 import { DisplayNameField } from '../../auth/DisplayNameField';
-
-const DISCARD_DIALOG = {
-  title: 'Discard the new name?',
-  message: 'Your name will stay as it was.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
+import { useDiscardConfirmation } from '../../lists/useDiscardConfirmation';
 
 export function NameModal({ displayName, onClose }) {
-  const requestConfirmation = useConfirmation();
   const { control, handleSubmit, formState } = useForm({ defaultValues: { displayName } });
-  const { isDirty } = formState;
+  const confirmClose = useDiscardConfirmation(formState.isDirty, onClose);
   const [updateUser] = useUpdateUserMutation();
   const nameUpdate = useSubmission(
     handleSubmit(async (values) => {
@@ -23,10 +15,6 @@ export function NameModal({ displayName, onClose }) {
       onClose();
     }),
   );
-
-  async function confirmClose() {
-    if (!isDirty || (await requestConfirmation(DISCARD_DIALOG))) onClose();
-  }
 
   return (
     <FormModal
