@@ -1,18 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
+import { clamp, Easing, useSharedValue } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useStyles } from './styles';
 
 const SWIPE_THRESHOLD = 10;
+const MIN_FLING_VELOCITY = 100;
 const ANIMATION = { type: 'timing', duration: 280, easing: Easing.out(Easing.cubic) };
 // Mounts the current page and its two neighbours, which preloads their images.
 const RENDER_WINDOW_SIZE = 2;
-
-/** Leaves taps, pinches and vertical scrolling to the page. */
-function configureSwipe(gesture) {
-  gesture.maxPointers(1).activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
-}
 
 /**
  * Fills its parent with swipeable `pages` and shows the one at `pageIndex`.
@@ -22,6 +19,7 @@ export function Pager({ pages, pageIndex, onPageChange, isSwipeEnabled = true, r
   const styles = useStyles();
   const carouselRef = useRef(null);
   const targetIndexRef = useRef(pageIndex);
+  const progress = useSharedValue(pageIndex);
   const [size, setSize] = useState(null);
 
   useEffect(() => {
@@ -33,6 +31,18 @@ export function Pager({ pages, pageIndex, onPageChange, isSwipeEnabled = true, r
   function handleSnap(index) {
     targetIndexRef.current = index;
     onPageChange(index);
+  }
+
+  function configureSwipe(gesture) {
+    const lastIndex = pages.length - 1;
+    // Leaves taps, pinches and vertical scrolling to the page.
+    gesture.maxPointers(1).activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
+    // Without velocity at release, the carousel returns to its page however far it was dragged.
+    gesture.onEnd(({ velocityX }) => {
+      'worklet';
+      if (Math.abs(velocityX) >= MIN_FLING_VELOCITY) return;
+      scheduleOnRN(onPageChange, clamp(Math.round(progress.get()), 0, lastIndex));
+    });
   }
 
   function handleLayout(event) {
@@ -48,6 +58,7 @@ export function Pager({ pages, pageIndex, onPageChange, isSwipeEnabled = true, r
           ref={carouselRef}
           data={pages}
           defaultIndex={pageIndex}
+          progress={progress}
           animation={ANIMATION}
           renderWindowSize={RENDER_WINDOW_SIZE}
           scrollEnabled={isSwipeEnabled}

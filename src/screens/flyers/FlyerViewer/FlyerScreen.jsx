@@ -21,7 +21,7 @@ export function FlyerScreen({ flyer, today, query, onOpenOffers }) {
 
   function showPage(index) {
     setPageIndex(index);
-    if (index !== zoomedIndex) setZoomedIndex(null);
+    setZoomedIndex((currentIndex) => (currentIndex === index ? index : null));
   }
 
   function renderPage({ page, index, size }) {

@@ -26,7 +26,7 @@ export function ZoomableView({
   children,
 }) {
   const styles = useStyles();
-  const { style, controls } = useAnimatedTransform();
+  const { style, controls } = useAnimatedTransform(isZoomed ? TOGGLED_SCALE : 1);
   const layout = { viewport, content: getFittedSize(viewport, aspectRatio) };
 
   function toggleZoom({ x, y } = TOP_LEFT) {

@@ -30,8 +30,8 @@ function createTransformControls({ scale, x, y }) {
 }
 
 /** Holds a transform on the UI thread. Returns its animated `style` and worklets as `controls`. */
-export function useAnimatedTransform() {
-  const scale = useSharedValue(1);
+export function useAnimatedTransform(initialScale) {
+  const scale = useSharedValue(initialScale);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
   const style = useAnimatedStyle(() => ({

@@ -1,7 +1,7 @@
 // A transform is `{ scale, x, y }`: the content is scaled about the centre of the viewport and then
 // moved by `x` and `y`. A layout is `{ viewport, content }`, each `{ width, height }` at scale 1.
 
-export const MAX_SCALE = 4;
+const MAX_SCALE = 4;
 export const IDENTITY_TRANSFORM = { scale: 1, x: 0, y: 0 };
 
 function clampValue(value, minimum, maximum) {

@@ -20,8 +20,8 @@ export function Offers({ navigation, route }) {
   const isUnavailable =
     Boolean(promotionId) && !selectedPromotion && query.isSuccess && !query.isFetching;
   const subtitleParts = [
-    storeId ? store?.name : 'In every store',
     query.data && formatCount(filter.matches.length, 'offer'),
+    storeId ? store?.name : 'In every store',
   ];
 
   const openPromotion = useCallback(

@@ -12,7 +12,7 @@ export function FavouriteStore({ favouriteStoreId, store, query }) {
       <SettingsRow
         icon="storefront-outline"
         title="Choose your store"
-        hint="See its opening hours and local offers here."
+        hint="See its hours and local offers"
         onPress={() => navigation.navigate('Stores')}
       />
     </Card>
