@@ -10,6 +10,7 @@ TYPE_PARSERS.setTypeParser(pg.types.builtins.DATE, String);
 TYPE_PARSERS.setTypeParser(pg.types.builtins.INT8, Number);
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 const toCamelCase = memoize((columnName) =>
   columnName.replace(/_(.)/g, (match, character) => character.toUpperCase()),
@@ -51,6 +52,8 @@ export function createPool(databaseUrl, poolSize) {
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: TYPE_PARSERS,
   });
   // An 'error' event without a listener ends the process. The pool replaces the connection, and a
@@ -96,6 +99,11 @@ export function createDatabase(databaseUrl, { poolSize = 2 } = {}) {
     ...createQueryMethods(pool),
     runAfterCommit: (callback) => callback(),
     runTransaction,
+    getPoolStatistics: () => ({
+      totalCount: pool.totalCount,
+      idleCount: pool.idleCount,
+      waitingCount: pool.waitingCount,
+    }),
     close: () => pool.end(),
   };
 }
