@@ -73,17 +73,18 @@ export function dropDatabase(databaseName) {
   );
 }
 
-function getTemplateName() {
+/** Returns a digest that changes with any migration. */
+export function hashMigrations() {
   const hash = createHash('sha256');
   for (const fileName of readdirSync(MIGRATIONS_DIRECTORY)) {
     hash.update(fileName).update(readFileSync(path.join(MIGRATIONS_DIRECTORY, fileName)));
   }
-  return `bilberry_template_${hash.digest('hex').slice(0, 12)}`;
+  return hash.digest('hex').slice(0, 12);
 }
 
 /** Clones a migrated template, which is built once per set of migrations. */
 export async function createTemporaryDatabase() {
-  const templateName = getTemplateName();
+  const templateName = `bilberry_template_${hashMigrations()}`;
   const databaseName = `bilberry_test_${randomBytes(6).toString('hex')}`;
   await runMaintenance(async (runQuery) => {
     await runQuery('SELECT pg_advisory_lock($1)', [CREATION_LOCK_ID]);
