@@ -75,7 +75,9 @@ export async function createSyncClient(server, { listId } = {}) {
         http,
         storage: { ...storage, setItem: (key, value) => storage.setItem(key, value) },
       });
-      client.store = createReduxStore(services);
+      await runOnClient(() => {
+        client.store = createReduxStore(services);
+      });
       while (!selectIsRehydrated(client.store.getState())) await jest.advanceTimersByTimeAsync(1);
       await client.store.dispatch(restoreSession());
       await client.store.dispatch(restorePendingLists());
