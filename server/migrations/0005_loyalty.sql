@@ -39,6 +39,23 @@ END $$;
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE ON ledger_entries
   FOR EACH STATEMENT EXECUTE FUNCTION reject_ledger_change();
 
+-- Inserts an entry, adds its points to the balance and returns the card that holds the balance. As a
+-- function it lets a purchase and its entry be one statement.
+CREATE FUNCTION append_ledger_entry(
+  card_id uuid, kind text, reference_id text, points bigint, at timestamptz
+) RETURNS loyalty_cards LANGUAGE plpgsql AS $$
+DECLARE
+  card loyalty_cards;
+BEGIN
+  SELECT * INTO STRICT card FROM loyalty_cards WHERE id = card_id FOR NO KEY UPDATE;
+  UPDATE loyalty_cards SET points_balance = points_balance + points, updated_at = at
+    WHERE id = coalesce(card.primary_card_id, card.id)
+    RETURNING * INTO card;
+  INSERT INTO ledger_entries (card_id, kind, reference_id, points, at)
+    VALUES (card.id, kind, reference_id, points, at);
+  RETURN card;
+END $$;
+
 -- Kept apart from the ledger, since a reason is free text and is deleted with the account.
 CREATE TABLE points_adjustments (
   id text PRIMARY KEY,

@@ -1,18 +1,7 @@
-/**
- * Inserts an entry and adds its `points` to the balance, in one statement. Returns
- * `{ userId, pointsBalance }`, or undefined, with nothing changed, if `cardId` is a linked card.
- */
+/** Inserts an entry, updates the balance and returns `{ userId, pointsBalance }`. */
 export function insertLedgerEntry(db, { cardId, kind, referenceId, points, now }) {
   return db.queryRow(
-    `WITH card AS (
-       UPDATE loyalty_cards SET points_balance = points_balance + $4, updated_at = $5
-       WHERE id = $1 AND primary_card_id IS NULL
-       RETURNING id, user_id, points_balance
-     ), entry AS (
-       INSERT INTO ledger_entries (card_id, kind, reference_id, points, at)
-       SELECT id, $2, $3, $4, $5 FROM card
-     )
-     SELECT user_id, points_balance FROM card`,
+    'SELECT user_id, points_balance FROM append_ledger_entry($1, $2, $3, $4, $5)',
     [cardId, kind, referenceId, points, now],
   );
 }

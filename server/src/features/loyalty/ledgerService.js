@@ -9,7 +9,7 @@ import {
   insertLedgerEntry,
   listLedgerEntries,
 } from './ledgerQueries.js';
-import { findLoyaltyCard, findLoyaltyCardByUser, listCardGroup } from './queries.js';
+import { findLoyaltyCardByUser, listCardGroup } from './queries.js';
 import { getCardByNumber } from './service.js';
 
 const loadLedgerPage = createPageLoader({
@@ -17,25 +17,19 @@ const loadLedgerPage = createPageLoader({
   keySchemas: { id: defineInteger(1, Number.MAX_SAFE_INTEGER) },
 });
 
+/** Sends `loyalty:changed` with `payload` after the commit, if the card has a `userId`. */
+export function emitBalanceChange({ db, events }, userId, payload) {
+  if (userId) db.runAfterCommit(() => events.emitToUsers([userId], 'loyalty:changed', payload));
+}
+
 /**
  * Appends `entry`, `{ cardId, kind, referenceId, points }`, to the ledger and returns the new
- * balance. The entry of a linked card goes to its primary card. After the commit, the cardholder
- * receives `loyalty:changed` with the balance and `eventFields`.
+ * balance. The entry of a linked card goes to its primary card.
  */
-export async function appendLedgerEntry(context, entry, eventFields) {
-  const { db, clock, events } = context;
-  const card = await insertLedgerEntry(db, { ...entry, now: clock.now() });
-  if (!card) {
-    // Resolved after the attempt, so that a link that commits in the meantime is not missed.
-    const { primaryCardId } = await findLoyaltyCard(db, entry.cardId);
-    return appendLedgerEntry(context, { ...entry, cardId: primaryCardId }, eventFields);
-  }
-
-  const { userId, pointsBalance } = card;
-  if (userId) {
-    const payload = { pointsBalance, ...eventFields };
-    db.runAfterCommit(() => events.emitToUsers([userId], 'loyalty:changed', payload));
-  }
+export async function appendLedgerEntry(context, entry) {
+  const { db, clock } = context;
+  const { userId, pointsBalance } = await insertLedgerEntry(db, { ...entry, now: clock.now() });
+  emitBalanceChange(context, userId, { pointsBalance });
   return pointsBalance;
 }
 

@@ -11,10 +11,6 @@ export function insertLoyaltyCard(db, { cardNumber, numberHash, userId, now }) {
   );
 }
 
-export function findLoyaltyCard(db, cardId) {
-  return db.queryRow(`SELECT ${CARD_COLUMNS} FROM loyalty_cards WHERE id = $1`, [cardId]);
-}
-
 export function findLoyaltyCardByNumber(db, cardNumber) {
   return db.queryRow(`SELECT ${CARD_COLUMNS} FROM loyalty_cards WHERE card_number = $1`, [
     cardNumber,

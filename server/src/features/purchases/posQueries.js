@@ -8,14 +8,21 @@ export function findPurchaseReferences(db, { storeCode, cardNumber }) {
   );
 }
 
-/** Returns the new row, or undefined if the store already has a purchase with `receiptId`. */
+/**
+ * Inserts a purchase with its ledger entry and returns `{ id, userId, pointsBalance }`, or undefined
+ * if the store already has a purchase with `receiptId`.
+ */
 export function insertPurchase(db, purchase) {
   return db.queryRow(
-    `INSERT INTO purchases (store_id, receipt_id, card_id, content_hash, at, store_local_at, amount,
-       discount, points, payment_id, lines)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
-     ON CONFLICT (store_id, receipt_id) DO NOTHING
-     RETURNING id`,
+    `WITH purchase AS (
+       INSERT INTO purchases (store_id, receipt_id, card_id, content_hash, at, store_local_at,
+         amount, discount, points, payment_id, lines)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+       ON CONFLICT (store_id, receipt_id) DO NOTHING
+       RETURNING id, card_id, points
+     )
+     SELECT purchase.id, user_id, points_balance
+     FROM purchase, append_ledger_entry(card_id, 'purchase', purchase.id::text, points, $12)`,
     [
       purchase.storeId,
       purchase.receiptId,
@@ -28,6 +35,7 @@ export function insertPurchase(db, purchase) {
       purchase.points,
       purchase.paymentId,
       JSON.stringify(purchase.lines),
+      purchase.now,
     ],
   );
 }

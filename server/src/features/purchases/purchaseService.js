@@ -4,7 +4,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { ApiError } from '../../errors/ApiError.js';
 import { hashWithSecret } from '../../security/tokens.js';
 import { findPointsBalance } from '../loyalty/ledgerQueries.js';
-import { appendLedgerEntry } from '../loyalty/ledgerService.js';
+import { emitBalanceChange } from '../loyalty/ledgerService.js';
 import { normalizeAmount, sumAmounts } from './amounts.js';
 import { findPurchaseByReceipt, findPurchaseReferences, insertPurchase } from './posQueries.js';
 
@@ -40,7 +40,7 @@ function hashReceipt(config, receipt) {
 
 /** Stores `receipt` and awards its points. Returns undefined if its `receiptId` is in use. */
 async function createPurchase(context, receipt, { storeId, timezone, cardId }) {
-  const { db, config } = context;
+  const { db, config, clock } = context;
   const { at, amount, paymentId, lines } = receipt;
   const points = receipt.points ?? computeEarnedPoints(amount, config.POINTS_PER_CURRENCY_UNIT);
   const purchase = await insertPurchase(db, {
@@ -51,15 +51,13 @@ async function createPurchase(context, receipt, { storeId, timezone, cardId }) {
     contentHash: hashReceipt(config, receipt),
     storeLocalAt: addMinutes(at, tzOffset(timezone, at)).toISOString(),
     discount: sumAmounts(lines.map((line) => line.discount ?? '0')),
+    now: clock.now(),
   });
   if (!purchase) return undefined;
 
-  const pointsBalance = await appendLedgerEntry(
-    context,
-    { cardId, kind: 'purchase', referenceId: purchase.id, points },
-    { purchaseId: purchase.id, paymentId, points },
-  );
-  return { id: purchase.id, points, pointsBalance };
+  const { id, userId, pointsBalance } = purchase;
+  emitBalanceChange(context, userId, { pointsBalance, purchaseId: id, paymentId, points });
+  return { id, points, pointsBalance };
 }
 
 async function replayPurchase({ db, config }, receipt, { id, points, cardId, contentHash }) {
@@ -80,12 +78,8 @@ export async function recordPurchase(context, request) {
     throw new ApiError('STORE_NOT_FOUND', { parameter: 'storeCode', reason });
   }
 
-  if (references.cardId) {
-    const newPurchase = await context.db.runTransaction((db) =>
-      createPurchase({ ...context, db }, receipt, references),
-    );
-    if (newPurchase) return newPurchase;
-  }
+  const newPurchase = references.cardId && (await createPurchase(context, receipt, references));
+  if (newPurchase) return newPurchase;
 
   // A replay succeeds even if the card has since been deleted with its account.
   const storedPurchase = await findPurchaseByReceipt(context.db, receipt);
