@@ -8,6 +8,7 @@ import {
 } from '@bilberry/domain';
 import { useForm } from 'react-hook-form';
 import { Button, Card, FormField, Notice, Screen, Text, useToast } from '../../../components';
+import { useDiscardPrompt } from '../../../components/molecules/DialogHost/useDiscardPrompt';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { useLinkLoyaltyCardMutation } from '../api';
 import { formatPoints } from '../formatting';
@@ -21,12 +22,16 @@ const PIN_RULES = {
 
 export function LinkCard({ navigation }) {
   const showToast = useToast();
-  const { control, handleSubmit } = useForm({ defaultValues: { cardNumber: '', pin: '' } });
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: { cardNumber: '', pin: '' },
+  });
+  const allowLeaving = useDiscardPrompt(formState.isDirty);
   const [linkCard] = useLinkLoyaltyCardMutation();
   const submission = useSubmission(
     handleSubmit(async ({ cardNumber, pin }) => {
       const card = await linkCard({ cardNumber: removeDigitSeparators(cardNumber), pin }).unwrap();
       showToast({ message: `Card linked. You now have ${formatPoints(card.pointsBalance)}.` });
+      allowLeaving();
       if (navigation.isFocused()) navigation.goBack();
     }),
   );

@@ -61,7 +61,9 @@ test('sends a new id once the earlier redemption has been shown', async () => {
 });
 
 test('shows the new code when the connection drops right after Redeem', async () => {
-  const { server } = await openReward({ [REDEEM_ROUTE]: ({ data }) => ({ ...REDEMPTION, id: data.id }) });
+  const { server } = await openReward({
+    [REDEEM_ROUTE]: ({ data }) => ({ ...REDEMPTION, id: data.id }),
+  });
   server.setRoutes({ 'GET /redemptions': failWithNetworkError() });
 
   await redeemReward();
