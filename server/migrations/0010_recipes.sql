@@ -40,6 +40,8 @@ CREATE TABLE cookbooks (
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   name text NOT NULL,
   lower_case_name text NOT NULL,
+  -- Set by the first rename, so that a replay of the creation is still recognised.
+  initial_name text,
   UNIQUE (owner_id, lower_case_name)
 );
 

@@ -37,8 +37,9 @@ test('creates no cookbook when its first recipe does not exist', async () => {
   assert.deepEqual((await user.get('/cookbooks')).json().items, []);
 });
 
-test('answers a replayed creation with 200', async () => {
+test('answers a replayed creation with 200, also after a rename', async () => {
   const { user, cookbook } = await createUserWithSavedRecipe();
+  await user.patch(`/cookbooks/${cookbook.id}`, { name: 'Baking' });
 
   const response = await user.post('/cookbooks', { id: cookbook.id, name: 'Suppers' });
 

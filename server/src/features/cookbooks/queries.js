@@ -1,4 +1,4 @@
-const COOKBOOK_COLUMNS = `id, owner_id, name, ARRAY(
+const COOKBOOK_COLUMNS = `id, owner_id, name, coalesce(initial_name, name) AS initial_name, ARRAY(
   SELECT recipe_id FROM cookbook_recipes WHERE cookbook_id = cookbooks.id
   ORDER BY added_at DESC, recipe_id
 ) AS recipe_ids`;
@@ -35,7 +35,9 @@ export function insertCookbook(db, { id, userId, name, lowerCaseName }) {
 
 export function updateCookbookName(db, { id, name, lowerCaseName }) {
   return db.queryRow(
-    `UPDATE cookbooks SET name = $2, lower_case_name = $3 WHERE id = $1
+    `UPDATE cookbooks
+     SET name = $2, lower_case_name = $3, initial_name = coalesce(initial_name, name)
+     WHERE id = $1
      RETURNING ${COOKBOOK_COLUMNS}`,
     [id, name, lowerCaseName],
   );

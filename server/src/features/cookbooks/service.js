@@ -59,7 +59,7 @@ export function createCookbook({ db, clock }, { id, userId, name, recipeId }) {
   return runSerialized(db, userId, async (transaction) => {
     const cookbook = await findCookbook(transaction, id);
     if (!cookbook) return { cookbook: await addCookbook(transaction, fields), isReplay: false };
-    if (cookbook.ownerId !== userId || cookbook.name !== fields.name) {
+    if (cookbook.ownerId !== userId || cookbook.initialName !== fields.name) {
       throw new ApiError('IDEMPOTENCY_CONFLICT', { id });
     }
     return { cookbook, isReplay: true };
