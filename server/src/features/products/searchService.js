@@ -9,6 +9,8 @@ const MAX_QUERY_WORD_COUNT = 10;
 const MIN_CORRECTABLE_LENGTH = 4;
 // A query this long is rarely one letter away from one with another meaning.
 const MIN_DISTINCTIVE_LENGTH = 7;
+// Each letter of a query adds about 50 spellings to look up.
+const MAX_CORRECTABLE_QUERY_LENGTH = 40;
 
 /** The last word says what a product is, so "milk" puts "Whole milk" above "Milk chocolate". */
 function sortProducts(products, queryWords) {
@@ -41,10 +43,12 @@ async function findCorrectedProducts(db, words) {
 }
 
 /** A few matches may be only the products whose names have the same typo. */
-function isTypoLikely(words, matchCount) {
+function shouldCorrectQuery(words, matchCount) {
+  const queryLength = words.join('').length;
+  if (queryLength > MAX_CORRECTABLE_QUERY_LENGTH) return false;
   if (matchCount === 0) return true;
   const expectedMatchCount = words.length === 1 ? PAGE_SIZE : 2;
-  return matchCount < expectedMatchCount && words.join('').length >= MIN_DISTINCTIVE_LENGTH;
+  return matchCount < expectedMatchCount && queryLength >= MIN_DISTINCTIVE_LENGTH;
 }
 
 /** Finds products by barcode, or by word prefixes of name and brand with at most one typo. */
@@ -59,7 +63,7 @@ export async function searchProducts({ db }, query) {
   if (words.length === 0) return [];
   const terms = words.map((word) => [word]);
   const products = await findProducts(db, terms);
-  if (!isTypoLikely(words, products.length)) return products;
+  if (!shouldCorrectQuery(words, products.length)) return products;
 
   const correctedProducts = await findCorrectedProducts(db, words);
   return uniqBy([...products, ...correctedProducts], ({ id }) => id).slice(0, PAGE_SIZE);
