@@ -36,9 +36,11 @@ export function listCategorisedProducts(db, { queryLists, limit }) {
 
 /** Returns those of `prefixes` with which a word of the catalogue starts. */
 export async function listKnownPrefixes(db, prefixes) {
+  // chr(1114111) is the last code point. Unlike LIKE, a range uses the index for a variable prefix.
   const rows = await db.query(
-    `SELECT prefix FROM string_to_table($1, ' ') AS prefix
-     WHERE starts_with((SELECT min(word) FROM product_words WHERE word >= prefix), prefix)`,
+    `SELECT prefix FROM string_to_table($1, ' ') AS prefix,
+       LATERAL (SELECT FROM product_words WHERE word >= prefix AND word < prefix || chr(1114111)
+                ORDER BY word LIMIT 1) AS known_word`,
     [prefixes.join(' ')],
   );
   return rows.map(({ prefix }) => prefix);
