@@ -1,7 +1,7 @@
 CREATE TABLE products (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   -- The output of normalizeEan: 8 or 13 digits.
-  ean text NOT NULL UNIQUE,
+  ean text COLLATE "C" NOT NULL UNIQUE,
   name text NOT NULL,
   brand text NOT NULL DEFAULT '',
   category text,

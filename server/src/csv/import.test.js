@@ -125,11 +125,11 @@ test('rejects a key that an earlier batch of the file had', async () => {
   const report = await importProducts([
     'ean,name',
     '050000463916,First',
-    ...buildRows(1500),
+    ...buildRows(5000),
     '0050000463916,Second',
   ]);
 
-  assert.equal(report.importedCount, 1501);
+  assert.equal(report.importedCount, 5001);
   assert.match(report.errors[0].message, /duplicate of line 2/);
 });
 

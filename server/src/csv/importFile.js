@@ -7,7 +7,7 @@ import { createKeyTable, disablePlanCache } from './queries.js';
 import { readRecords } from './records.js';
 import { createRowParser } from './rows.js';
 
-const MAX_BATCH_ROW_COUNT = 1000;
+const MAX_BATCH_ROW_COUNT = 4000;
 const MAX_BATCH_LENGTH = 200_000;
 
 /** Rolls back the transaction of a dry run. */

@@ -7,7 +7,7 @@ export function findProductByEan(db, ean) {
 
 /** Returns the products with the normalised `eans`, withdrawn or not, in that order. */
 export function listProductsByEans(db, eans) {
-  // With `ean = ANY($1)`, a batch of 1,000 is planned as a scan of the whole table.
+  // With `ean = ANY($1)`, an import's batch is planned as a scan of the whole table.
   return db.query(
     `SELECT product.* FROM unnest($1::text[]) WITH ORDINALITY AS requested (requested_ean, position),
        LATERAL (SELECT ${PRODUCT_COLUMNS} FROM products WHERE ean = requested_ean LIMIT 1) AS product
