@@ -3,6 +3,8 @@ CREATE TABLE lists (
   id uuid PRIMARY KEY,
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   name text NOT NULL,
+  -- The name at creation, which identifies a replay. NULL while it equals name.
+  initial_name text,
   -- Raised by every change to the name, the members or the items.
   version integer NOT NULL DEFAULT 1,
   updated_at timestamptz NOT NULL

@@ -16,6 +16,16 @@ test('returns 200 for a replayed creation', async () => {
   assert.equal(response.statusCode, 200);
 });
 
+test('returns the current name for a creation that is replayed after a rename', async () => {
+  const user = await createUser(server);
+  const { id, name } = await createList(user);
+  await user.patch(`/lists/${id}`, { name: 'Party' });
+
+  const response = await user.post('/lists', { id, name });
+
+  assert.equal(response.json().name, 'Party');
+});
+
 test('rejects the id of an existing list with another name', async () => {
   const user = await createUser(server);
   const { id } = await createList(user);

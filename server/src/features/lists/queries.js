@@ -14,7 +14,8 @@ export function findListVersion(db, { listId, userId }) {
 /** Returns the list with its members in order of joining and its items in order of addition. */
 export function findList(db, { listId, userId }) {
   return db.queryRow(
-    `SELECT lists.id, name, owner_id, version, updated_at, member_count, members, items
+    `SELECT lists.id, name, coalesce(initial_name, name) AS initial_name, owner_id, version,
+       updated_at, member_count, members, items
      FROM lists,
        LATERAL (
          SELECT count(*) AS member_count, json_agg(member) AS members FROM (
@@ -88,6 +89,7 @@ export function insertList(db, { listId, userId, name, now }) {
 export function updateList(db, { listId, name, ownerId, now }) {
   return db.queryRow(
     `UPDATE lists SET name = coalesce($2, name), owner_id = coalesce($3, owner_id),
+       initial_name = nullif(coalesce(initial_name, name), coalesce($2, name)),
        version = version + 1, updated_at = $4
      WHERE id = $1 RETURNING version`,
     [listId, name, ownerId, now],

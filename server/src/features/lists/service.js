@@ -45,7 +45,7 @@ export function assertListOwner(list, userId) {
 export async function createList({ db, clock }, { listId, userId, name }) {
   const isInserted = await insertList(db, { listId, userId, name: name.trim(), now: clock.now() });
   const list = await findList(db, { listId, userId });
-  if (list?.ownerId !== userId || list.name !== name.trim()) {
+  if (list?.ownerId !== userId || list.initialName !== name.trim()) {
     throw new ApiError('IDEMPOTENCY_CONFLICT', { id: listId });
   }
   return { list, isReplay: !isInserted };

@@ -43,7 +43,7 @@ function sendChanges(listId, changes, isSuperseded) {
       const { error } = await dispatch(
         postRequest('/lists', { id: listId, name: pendingList.name }),
       );
-      // A conflict means that an earlier attempt succeeded and the list was renamed since.
+      // A conflict means that an earlier attempt succeeded and the user has since left the list.
       if (error && error.code !== 'IDEMPOTENCY_CONFLICT') return { error };
       if (isSuperseded()) return {};
       dispatch(listAcknowledged({ listId }));
