@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { Button, FormModal } from '../../components';
+import { useDiscardConfirmation } from '../../components/molecules/DialogHost/useDiscardPrompt';
 import { useSubmission } from '../../utils/http/useSubmission';
 import { NameField } from './NameField';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /** Asks for one name and passes it to `onSubmit`. Other props go to the field. */
 export function NameModal({

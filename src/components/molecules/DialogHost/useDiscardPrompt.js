@@ -27,3 +27,11 @@ export function useDiscardPrompt(hasChanges) {
     isLeavingAllowedRef.current = true;
   };
 }
+
+/** For a modal: returns a function that calls `onClose`, after asking if it `hasChanges`. */
+export function useDiscardConfirmation(hasChanges, onClose) {
+  const requestConfirmation = useConfirmation();
+  return async function confirmClose() {
+    if (!hasChanges || (await requestConfirmation(DISCARD_DIALOG))) onClose();
+  };
+}

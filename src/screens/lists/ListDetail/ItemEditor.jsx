@@ -2,8 +2,8 @@ import { MAX_ITEM_NOTE_LENGTH, MAX_ITEM_QTY, MAX_ITEM_TEXT_LENGTH } from '@bilbe
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, ButtonRow, FormField, FormModal, Stepper, Text } from '../../../components';
+import { useDiscardConfirmation } from '../../../components/molecules/DialogHost/useDiscardPrompt';
 import { NameField } from '../NameField';
-import { useDiscardConfirmation } from '../useDiscardConfirmation';
 import { OfferChoices } from './OfferChoices';
 import { useStyles } from './styles';
 

@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { Button, FormModal } from '../../../components';
+import { useDiscardConfirmation } from '../../../components/molecules/DialogHost/useDiscardPrompt';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { useUpdateUserMutation } from '../../../utils/session/api';
 import { DisplayNameField } from '../../auth/DisplayNameField';
-import { useDiscardConfirmation } from '../../lists/useDiscardConfirmation';
 
 export function NameModal({ displayName, onClose }) {
   const { control, handleSubmit, formState } = useForm({ defaultValues: { displayName } });
