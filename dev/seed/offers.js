@@ -1,4 +1,5 @@
 import { addCalendarDays, getStoreDateTime } from '@bilberry/domain';
+import sharp from 'sharp';
 import { FLYERS } from './data/flyers.js';
 import { readTable } from './data/readTable.js';
 import { drawFlyerCover, drawFlyerPage } from './flyerDrawings.js';
@@ -17,6 +18,14 @@ function getAvailability({ remainingDays, city }, stores) {
   };
 }
 
+async function fetchPngDataUrl(imageUrl) {
+  const response = await fetch(imageUrl);
+  const png = await sharp(await response.arrayBuffer())
+    .png({ compressionLevel: 1 })
+    .toBuffer();
+  return `data:image/png;base64,${png.toString('base64')}`;
+}
+
 async function publishPromotion({ admin, products }, row, availability) {
   const { flyerCode, pageNumber, productName, price, wasPrice, tags } = row;
   const product = products.find(({ name }) => name === productName);
@@ -29,7 +38,8 @@ async function publishPromotion({ admin, products }, row, availability) {
     wasPrice,
     tags: tags.split(' ').filter(Boolean),
   });
-  return { ...promotion, product, pageIndex: Number(pageNumber) - 1 };
+  const imageDataUrl = await fetchPngDataUrl(product.imageUrl);
+  return { ...promotion, product, imageDataUrl, pageIndex: Number(pageNumber) - 1 };
 }
 
 async function publishFlyer(admin, flyer, promotions) {
