@@ -21,6 +21,7 @@ export { Toggle } from './atoms/Toggle/Toggle';
 export { Touchable } from './atoms/Touchable/Touchable';
 export { ButtonRow } from './molecules/ButtonRow/ButtonRow';
 export { DialogHost, useConfirmation } from './molecules/DialogHost/DialogHost';
+export { useDiscardPrompt } from './molecules/DialogHost/useDiscardPrompt';
 export { EmptyState } from './molecules/EmptyState/EmptyState';
 export { ErrorBoundary } from './molecules/ErrorBoundary/ErrorBoundary';
 export { FormField } from './molecules/FormField/FormField';

@@ -44,7 +44,7 @@ test('keeps a comment that the user chooses not to discard', async () => {
   fireEvent.changeText(screen.getByLabelText('Comment (optional)'), 'Handy lists');
 
   await pressButton('Back');
-  await pressButton('Keep writing');
+  await pressButton('Keep editing');
 
   expect(screen.getByDisplayValue('Handy lists')).toBeVisible();
 });

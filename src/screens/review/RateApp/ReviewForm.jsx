@@ -1,7 +1,6 @@
 import { MAX_REVIEW_COMMENT_LENGTH } from '@bilberry/domain';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button, Card, Screen, Text, TextField, useConfirmation } from '../../../components';
+import { Button, Card, Screen, Text, TextField, useDiscardPrompt } from '../../../components';
 import { useServices } from '../../../services/useServices';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { useCreateReviewMutation } from '../api';
@@ -9,19 +8,8 @@ import { StarRating } from './StarRating';
 import { StoreReviewLink } from './StoreReviewLink';
 import { useStyles } from './styles';
 
-const DISCARD_DIALOG = {
-  title: 'Discard your review?',
-  message: 'Your comment has not been sent and will be lost.',
-  icon: 'trash-outline',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep writing',
-  isDestructive: true,
-};
-
 export function ReviewForm({ onSent }) {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
   const { appVersion, generateUuid, haptics } = useServices();
   const [createReview] = useCreateReviewMutation();
   const [draft, setDraft] = useState({ stars: 0, comment: '' });
@@ -40,9 +28,7 @@ export function ReviewForm({ onSent }) {
     onSent();
   });
 
-  usePreventRemove(draft.comment.trim() !== '', async ({ data }) => {
-    if (await requestConfirmation(DISCARD_DIALOG)) navigation.dispatch(data.action);
-  });
+  useDiscardPrompt(draft.comment.trim() !== '');
 
   return (
     <Screen
