@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sumAmounts } from '@bilberry/domain';
+import { sumAmounts } from '@bilberry/server/src/features/purchases/amounts.js';
 
 function generateReceiptId() {
   return randomUUID().slice(0, 8).toUpperCase();
