@@ -1,3 +1,4 @@
 export * from './fakeServer';
 export * from './memoryStorage';
 export * from './renderApp';
+export * from './switches';
