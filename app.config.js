@@ -85,7 +85,7 @@ module.exports = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-notifications', { color: '#4B50D6' }],
+    ['expo-notifications', { icon: './src/assets/notification-icon.png', color: '#4B50D6' }],
     ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
     [
       'expo-splash-screen',

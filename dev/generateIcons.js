@@ -21,3 +21,5 @@ await writeIcon('icon.png', { size: 1024, background: '#FFFFFF' });
 await writeIcon('logo.png', { size: 256, background: '#FFFFFF' });
 await writeIcon('adaptive-icon.png', { size: 1024, margin: 30 });
 await writeIcon('splash-icon.png', { size: 1024 });
+// Android draws only the alpha channel of this icon.
+await writeIcon('notification-icon.png', { size: 96, margin: -12 });
