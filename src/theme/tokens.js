@@ -6,6 +6,7 @@ const FIXED_COLORS = {
   brandOutline: 'rgba(255, 255, 255, 0.4)',
   priceTag: '#FFD84D',
   onPriceTag: '#27306B',
+  unreadBadge: '#BE2A38',
   barcode: '#000000',
   barcodeBackground: '#FFFFFF',
   scrim: 'rgba(10, 13, 32, 0.6)',

@@ -8,10 +8,12 @@ import { selectIsSignedIn } from '../../utils/session/slice';
 import { useInbox, useUpdatePushTokenMutation } from './api';
 import { useOpenNotification } from './useOpenNotification';
 
-/** Returns true if the screen of `route` already shows what `notification` reports. */
-function isVisibleOnRoute(notification, route) {
-  if (route.name === 'ListDetail') return notification.path === `/lists/${route.params.listId}`;
-  return route.name === 'Inbox';
+// The inbox shows the notification itself. The others show a code that a toast could cover.
+const ROUTES_WITHOUT_TOAST = ['Inbox', 'Card', 'LoyaltyCard', 'Pay'];
+
+function shouldShowToast(notification, route) {
+  if (route.name === 'ListDetail') return notification.path !== `/lists/${route.params.listId}`;
+  return !ROUTES_WITHOUT_TOAST.includes(route.name);
 }
 
 /** Registers the phone, and handles the notifications that arrive or are tapped. */
@@ -33,7 +35,7 @@ export function NotificationEffects() {
   }, [push, updatePushToken, isSignedIn, isOnline]);
 
   const handleReceive = useEffectEvent((notification) => {
-    if (!isForeground || isVisibleOnRoute(notification, navigation.getCurrentRoute())) return;
+    if (!isForeground || !shouldShowToast(notification, navigation.getCurrentRoute())) return;
     showToast({
       message: `${notification.title}\n${notification.body}`,
       action: { label: 'View', onPress: () => openNotification(notification) },

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   failWithNetworkError,
+  getSwitchState,
   pressButton,
   renderApp,
   TEST_USER,
@@ -93,6 +94,14 @@ describe('delivery', () => {
     expect(await screen.findByText('New bakery It opens on Saturday.')).toBeVisible();
   });
 
+  test('does not cover the loyalty card with a notification', async () => {
+    const { device } = await renderWithInbox({ path: '/card' });
+
+    await act(async () => device.update({ incomingNotification: NOTIFICATION }));
+
+    expect(screen.queryByText(/New bakery/)).toBeNull();
+  });
+
   test('opens the subject of the notification that launched the app', async () => {
     await renderWithInbox({ device: { tappedNotification: NOTIFICATION } });
 
@@ -102,12 +111,9 @@ describe('delivery', () => {
 
 describe('settings', () => {
   const path = '/notifications/settings';
-  const findOffersSwitch = () => screen.findByRole('switch', { name: 'Offers' });
-  // The native switch has the prop `disabled` on iOS and `enabled` on Android.
-  const isSwitchDisabled = ({ props }) => props.disabled ?? !props.enabled;
 
   async function turnOffersOn() {
-    fireEvent(await findOffersSwitch(), 'valueChange', true);
+    fireEvent(await screen.findByLabelText('Offers'), 'valueChange', true);
     await advanceTime(0);
   }
 
@@ -116,7 +122,7 @@ describe('settings', () => {
 
     await turnOffersOn();
 
-    expect(await findOffersSwitch()).toBeChecked();
+    expect(getSwitchState('Offers').isOn).toBe(true);
   });
 
   test('restores a toggle when saving fails', async () => {
@@ -126,13 +132,13 @@ describe('settings', () => {
     await turnOffersOn();
 
     await screen.findByRole('button', { name: 'Retry' });
-    expect(await findOffersSwitch()).not.toBeChecked();
+    expect(getSwitchState('Offers').isOn).toBe(false);
   });
 
   test('disables the toggles while the permission is denied', async () => {
     await renderWithInbox({ path, device: { pushPermission: 'denied' } });
 
-    expect(isSwitchDisabled(await findOffersSwitch())).toBe(true);
+    expect(getSwitchState('Offers').isEnabled).toBe(false);
   });
 
   test('enables the toggles on return from the system settings', async () => {
@@ -142,7 +148,7 @@ describe('settings', () => {
     await act(async () => device.update({ isForeground: false, pushPermission: 'granted' }));
     await act(async () => device.update({ isForeground: true }));
 
-    expect(isSwitchDisabled(await findOffersSwitch())).toBe(false);
+    expect(getSwitchState('Offers').isEnabled).toBe(true);
   });
 });
 

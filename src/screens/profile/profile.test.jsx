@@ -1,7 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { failWithNetworkError, pressButton, renderApp, TEST_USER } from '../../testing';
+import {
+  failWithNetworkError,
+  getSwitchState,
+  pressButton,
+  renderApp,
+  TEST_USER,
+} from '../../testing';
 
-const SUGGESTIONS_SWITCH = { name: 'Use my purchases for suggestions' };
+const SUGGESTIONS_LABEL = 'Use my purchases for suggestions';
 const LISTS = [
   { id: 'list-1', name: 'Weekly shop', ownerId: 'user-1', memberCount: 3 },
   { id: 'list-2', name: 'Private', ownerId: 'user-1', memberCount: 1 },
@@ -29,9 +35,7 @@ async function openDeletion(routes) {
 }
 
 function turnSuggestionsOff() {
-  return act(async () =>
-    fireEvent(screen.getByRole('switch', SUGGESTIONS_SWITCH), 'valueChange', false),
-  );
+  return act(async () => fireEvent(screen.getByLabelText(SUGGESTIONS_LABEL), 'valueChange', false));
 }
 
 test('shows a changed display name', async () => {
@@ -58,7 +62,7 @@ test('restores the purchase suggestions switch when saving fails', async () => {
   await turnSuggestionsOff();
 
   await screen.findByRole('button', { name: 'Retry' });
-  expect(screen.getByRole('switch', SUGGESTIONS_SWITCH)).toBeChecked();
+  expect(getSwitchState(SUGGESTIONS_LABEL).isOn).toBe(true);
 });
 
 test('passes the export to the share sheet as a JSON file', async () => {

@@ -23,7 +23,7 @@ export function NotificationBell() {
     >
       {unreadCount > 0 && (
         <View style={styles.badge}>
-          <Text variant="small" color="onPrimary" maxFontSizeMultiplier={1.2} style={styles.count}>
+          <Text variant="small" color="onBrand" maxFontSizeMultiplier={1.2} style={styles.count}>
             {unreadCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : unreadCount}
           </Text>
         </View>

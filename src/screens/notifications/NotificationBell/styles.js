@@ -13,7 +13,7 @@ export const useStyles = createStyles(({ colors, radii, spacing }) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.error,
+    backgroundColor: colors.unreadBadge,
   },
   count: { fontWeight: '700' },
 }));

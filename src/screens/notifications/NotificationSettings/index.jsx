@@ -10,6 +10,7 @@ import {
   Toggle,
 } from '../../../components';
 import { useServices } from '../../../services/useServices';
+import { useConfig } from '../../../utils/config';
 import { usePermission } from '../../../utils/hooks/usePermission';
 import { useNotificationPreferences, useUpdateNotificationPreferencesMutation } from '../api';
 import { KIND_APPEARANCES } from '../kinds';
@@ -24,6 +25,8 @@ const TOGGLES = [
 
 export function NotificationSettings() {
   const permission = usePermission(useServices().push);
+  const { features } = useConfig();
+  const toggles = TOGGLES.filter(({ kind }) => kind !== 'orders' || features.ordering);
   const query = useNotificationPreferences();
   const preferences = query.data;
   // Unlike a submission, the mutation accepts a second toggle while the first is being saved.
@@ -47,7 +50,7 @@ export function NotificationSettings() {
       {preferences ? (
         <>
           <Card isFlush>
-            {TOGGLES.map(({ kind, title, hint }, index) => (
+            {toggles.map(({ kind, title, hint }, index) => (
               <Fragment key={kind}>
                 {index > 0 && <Divider />}
                 <SettingsRow

@@ -18,8 +18,12 @@ export function IdentityCard({ user, onEditName }) {
         )}
       </BrandGradient>
       <View style={styles.texts}>
-        <Text variant="subtitle">{user.displayName || 'Add your name'}</Text>
-        <Text variant="caption">{user.email}</Text>
+        <Text variant="subtitle" numberOfLines={2}>
+          {user.displayName || 'Add your name'}
+        </Text>
+        <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
+          {user.email}
+        </Text>
         <Text variant="caption">Joined {formatInstant(user.createdAt, 'monthYear')}</Text>
       </View>
       <IconButton icon="create-outline" label="Change your name" onPress={onEditName} />
