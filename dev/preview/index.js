@@ -9,7 +9,7 @@ import { createFakeServices } from './fakes/services';
 // End-to-end tests set `previewSettings` before the page loads.
 const { apiUrl = process.env.EXPO_PUBLIC_API_URL, deviceState } = window.previewSettings ?? {};
 
-const device = createFakeDevice({ isOnline: navigator.onLine, ...deviceState });
+const device = createFakeDevice(deviceState);
 window.fakeDevice = device;
 window.addEventListener('online', () => device.update({ isOnline: true }));
 window.addEventListener('offline', () => device.update({ isOnline: false }));
