@@ -1,3 +1,5 @@
+import { defineBatchedLookup } from '../../clients/batchedLookup.js';
+
 export async function insertChallenge(db, { id, email, codeHash, expiresAt }) {
   await db.query(
     'INSERT INTO sign_in_challenges (id, email, code_hash, expires_at) VALUES ($1, $2, $3, $4)',
@@ -39,10 +41,13 @@ export async function insertSession(db, { tokenHash, userId, expiresAt }) {
   ]);
 }
 
+const findSessionByHexHash = defineBatchedLookup(
+  { hexHash: 'text' },
+  `SELECT id, user_id, expires_at FROM sessions WHERE token_hash = decode(key."hexHash", 'hex')`,
+);
+
 export function findSession(db, tokenHash) {
-  return db.queryRow('SELECT id, user_id, expires_at FROM sessions WHERE token_hash = $1', [
-    tokenHash,
-  ]);
+  return findSessionByHexHash(db, { hexHash: tokenHash.toString('hex') });
 }
 
 export function listSessions(db, userId) {

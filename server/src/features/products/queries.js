@@ -1,8 +1,15 @@
+import { defineBatchedLookup } from '../../clients/batchedLookup.js';
+
 export const PRODUCT_COLUMNS = 'id, ean, name, brand, category, image_url, is_withdrawn';
+
+const findProductByKey = defineBatchedLookup(
+  { ean: 'text' },
+  `SELECT ${PRODUCT_COLUMNS} FROM products WHERE ean = key.ean`,
+);
 
 /** Returns the product with the normalised `ean`, withdrawn or not. */
 export function findProductByEan(db, ean) {
-  return db.queryRow(`SELECT ${PRODUCT_COLUMNS} FROM products WHERE ean = $1`, [ean]);
+  return findProductByKey(db, { ean });
 }
 
 /** Returns the products with the normalised `eans`, withdrawn or not, in that order. */

@@ -17,8 +17,9 @@ const STORE_DETAIL = defineObject({ ...STORE.properties, flyers: defineArray(FLY
 const COMMA = Buffer.from(',');
 
 function joinCollection(jsonItems) {
-  const separatedItems = jsonItems.flatMap((json) => [COMMA, json]).slice(1);
-  return Buffer.concat([Buffer.from('{"items":['), ...separatedItems, Buffer.from(']}')]);
+  const parts = [];
+  for (const json of jsonItems) parts.push(COMMA, json);
+  return Buffer.concat([Buffer.from('{"items":['), ...parts.slice(1), Buffer.from(']}')]);
 }
 
 export function registerStoreRoutes(app, context) {

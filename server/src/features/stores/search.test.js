@@ -32,6 +32,10 @@ test('leaves out stores beyond 50 km', async () => {
   assert.deepEqual(await searchNames({ lat: 0, lng: 0 }), ['49.9 km']);
 });
 
+test('accepts a coordinate that is too close to zero for floating-point products', async () => {
+  assert.deepEqual(await searchNames({ lat: 89.9999, lng: 1e-320 }), []);
+});
+
 test('finds a store across the antimeridian', async () => {
   await createStore(server, { name: 'Taveuni', lat: -16.8, lng: -179.95 });
 

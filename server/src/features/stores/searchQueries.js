@@ -1,19 +1,27 @@
 import { EARTH_RADIUS_KM, MAX_NEARBY_STORE_COUNT, NEARBY_RADIUS_KM } from '@bilberry/domain';
+import { defineBatchedLookup } from '../../clients/batchedLookup.js';
 
 // The limits are constants, since a LIMIT parameter makes PostgreSQL plan every search anew.
 const MAX_CHORD_LENGTH = 2 * Math.sin(NEARBY_RADIUS_KM / EARTH_RADIUS_KM / 2);
 const MAX_LOCALITY_STORE_COUNT = 500;
 
-export function listNearestStores(db, { lat, lng }) {
-  return db.query(
-    `SELECT id, revision
-     FROM (SELECT id, revision, store_code, unit_vector <-> to_unit_vector($1, $2) AS chord_length
+const findNearestStores = defineBatchedLookup(
+  // The scale rounds away values such as 1e-320, which would underflow in to_unit_vector.
+  { lat: 'numeric(12, 9)', lng: 'numeric(12, 9)' },
+  `SELECT coalesce(json_agg(store), '[]') AS stores FROM (
+     SELECT id, revision
+     FROM (SELECT id, revision, store_code,
+             unit_vector <-> (SELECT to_unit_vector(key.lat, key.lng)) AS chord_length
            FROM stores WHERE NOT is_withdrawn ORDER BY chord_length
            LIMIT ${MAX_NEARBY_STORE_COUNT}) AS nearest
      WHERE chord_length <= ${MAX_CHORD_LENGTH}
-     ORDER BY chord_length, store_code`,
-    [lat, lng],
-  );
+     ORDER BY chord_length, store_code
+   ) AS store`,
+);
+
+export async function listNearestStores(db, { lat, lng }) {
+  const { stores } = await findNearestStores(db, { lat, lng });
+  return stores;
 }
 
 /** Returns the stores whose locality matches or, if there is none, whose name or address does. */

@@ -22,17 +22,17 @@ export function createStoreJsonLoader({ db, clock }) {
     // Another request may replace `cache` while this one waits for PostgreSQL.
     const currentCache = cache;
 
-    const jsonById = new Map(
-      references.map(({ id, revision }) => [id, currentCache.jsonByRevision.get(revision)]),
-    );
-    const missingIds = references.map(({ id }) => id).filter((id) => !jsonById.get(id));
-    const stores = missingIds.length > 0 ? await listStoresByIds(db, missingIds) : [];
-    for (const store of stores) {
+    const cachedItems = references.map(({ revision }) => currentCache.jsonByRevision.get(revision));
+    const missingIds = references.filter((_, index) => !cachedItems[index]).map(({ id }) => id);
+    if (missingIds.length === 0) return cachedItems;
+
+    const jsonById = new Map();
+    for (const store of await listStoresByIds(db, missingIds)) {
       const json = Buffer.from(serializeStore(addUtcOffsets(store, now)));
       jsonById.set(store.id, json);
       currentCache.jsonByRevision.set(store.revision, json);
       currentCache.byteCount += json.length;
     }
-    return [...jsonById.values()];
+    return references.map(({ id }, index) => cachedItems[index] ?? jsonById.get(id));
   };
 }
