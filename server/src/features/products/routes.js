@@ -1,3 +1,4 @@
+import { sendCachedJson } from '../../cache/catalogueCache.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { defineArray, defineObject, defineText } from '../../http/schemas.js';
 import { EAN_INPUT, PRODUCT } from './schemas.js';
@@ -13,11 +14,14 @@ export function registerProductRoutes(app, context) {
       querystring: defineObject({}, { q: defineText(200), ean: EAN_INPUT }),
       response: { 200: defineObject({}, { items: defineArray(PRODUCT), ...PRODUCT.properties }) },
     },
-    handler: async (request) => {
+    handler: async (request, reply) => {
       const { q, ean } = request.query;
       if (ean !== undefined) return getProductByEan(context, ean);
-      if (q !== undefined) return { items: await searchProducts(context, q) };
-      throw new ApiError('INVALID_REQUEST', { parameter: 'q', reason: 'or ean is required' });
+      if (q === undefined) {
+        throw new ApiError('INVALID_REQUEST', { parameter: 'q', reason: 'or ean is required' });
+      }
+      const loadBody = async () => ({ items: await searchProducts(context, q) });
+      return sendCachedJson(reply, { db: context.db, key: `productSearch ${q}` }, loadBody);
     },
   });
 }

@@ -1,5 +1,6 @@
+import { sendCachedJson } from '../../cache/catalogueCache.js';
 import { CURRENT_PROMOTIONS, STORE_QUERY } from './schemas.js';
-import { getCurrentPromotions } from './service.js';
+import { getPromotionSelection, getSelectedPromotions } from './service.js';
 
 export function registerPromotionRoutes(app, context) {
   app.get('/promotions', {
@@ -9,6 +10,11 @@ export function registerPromotionRoutes(app, context) {
       querystring: STORE_QUERY,
       response: { 200: CURRENT_PROMOTIONS },
     },
-    handler: (request) => getCurrentPromotions(context, request.query),
+    handler: async (request, reply) => {
+      const selection = await getPromotionSelection(context, request.query);
+      const key = `promotions ${JSON.stringify(selection)}`;
+      const loadBody = () => getSelectedPromotions(context, selection);
+      return sendCachedJson(reply, { db: context.db, key }, loadBody);
+    },
   });
 }

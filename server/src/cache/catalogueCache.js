@@ -1,0 +1,31 @@
+import { memoize } from 'es-toolkit/function';
+import { createLruCache } from './lruCache.js';
+import { findCatalogueRevision } from './queries.js';
+
+const MAX_CACHE_BYTES = 32 * 1024 * 1024;
+
+const getCache = memoize(() => createLruCache(MAX_CACHE_BYTES), { cache: new WeakMap() });
+
+/**
+ * Returns the string or Buffer of `loadValue`, which may depend only on `key` and on the tables of
+ * migration 0015: stores, products, promotions and flyers. Every call first asks PostgreSQL for
+ * their revision, so a value is never older than the call, whichever process wrote last.
+ */
+export async function loadCachedValue(db, key, loadValue) {
+  const { revision } = await findCatalogueRevision(db);
+  const cache = getCache(db);
+  const revisionKey = `${revision} ${key}`;
+  let value = cache.get(revisionKey);
+  if (value === undefined) {
+    value = await loadValue();
+    cache.set(revisionKey, value);
+  }
+  return value;
+}
+
+/** Sends the body of `loadBody` through `loadCachedValue`, serialised by the route's schema. */
+export async function sendCachedJson(reply, { db, key }, loadBody) {
+  const loadJson = async () => Buffer.from(reply.serialize(await loadBody()));
+  const json = await loadCachedValue(db, key, loadJson);
+  return reply.type('application/json; charset=utf-8').send(json);
+}
