@@ -40,6 +40,23 @@ CREATE TABLE pending_list_edits (
 );
 CREATE INDEX ON pending_list_edits (due_at);
 
+-- Only the first edit with a due_at enqueues the job. As a function it is part of the statement
+-- that saves the edit.
+CREATE FUNCTION record_list_edit(list_id uuid, editor_id uuid, due_at timestamptz) RETURNS void
+LANGUAGE plpgsql AS $$
+DECLARE
+  is_first_due boolean;
+BEGIN
+  INSERT INTO pending_list_edits (list_id, editor_id, due_at) VALUES (list_id, editor_id, due_at)
+    ON CONFLICT DO NOTHING
+    RETURNING NOT EXISTS (
+      SELECT FROM pending_list_edits AS other WHERE other.due_at = record_list_edit.due_at
+    ) INTO is_first_due;
+  IF is_first_due THEN
+    PERFORM graphile_worker.add_job('sendListNotifications', run_at := due_at);
+  END IF;
+END $$;
+
 -- The store date of a user's last offer message, and the unexpired promotions sent so far.
 CREATE TABLE sent_offers (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,

@@ -3,6 +3,12 @@ export function formatInstantSql(column) {
   return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
+/** Returns the SQL that restricts `lists` to one list, if the user is a member of it. */
+export function buildMemberCondition(listIdSql, userIdSql) {
+  return `lists.id = ${listIdSql}
+    AND EXISTS (SELECT FROM list_members WHERE list_id = ${listIdSql} AND user_id = ${userIdSql})`;
+}
+
 /** The aliases are camelCase because the rows are also aggregated as JSON. */
 export const SELECT_ITEMS = `
   SELECT item.id, item.text, item.qty, item.note, item.done, item.deleted, item.ean,
@@ -29,15 +35,23 @@ export function listDeletedItems(db, { listId, itemIds }) {
   );
 }
 
-/** Stores `items`, raises the list's version and returns its `{ version, updatedAt }`. */
-export function upsertItems(db, { listId, items, now }) {
+/**
+ * Stores `items`, raises the list's version and returns its `{ version, updatedAt }`. With
+ * `notificationDueAt` it records the edit for the other members. If the list no longer has
+ * `version`, it changes nothing and returns undefined.
+ */
+export function upsertItems(db, { listId, version, editorId, items, notificationDueAt, now }) {
   return db.queryRow(
-    `WITH upserted AS (
+    `WITH list AS (
+       UPDATE lists SET version = version + 1, updated_at = $3
+       WHERE version = $4 AND ${buildMemberCondition('$1', '$5')}
+       RETURNING version, updated_at
+     ), upserted AS (
        INSERT INTO list_items (list_id, id, text, qty, note, done, deleted, product_id,
          promotion_id, ean, category, image_url, added_by, updated_by, created_at, updated_at,
          merged_into_id, deleted_at)
        SELECT $1, item.*, CASE WHEN item.deleted THEN $3::timestamptz END
-       FROM json_to_recordset($2) AS item(id uuid, text text, qty integer, note text,
+       FROM list, json_to_recordset($2) AS item(id uuid, text text, qty integer, note text,
          done boolean, deleted boolean, "productId" uuid, "promotionId" uuid, ean text,
          category text, "imageUrl" text, "addedBy" uuid, "updatedBy" uuid,
          "createdAt" timestamptz, "updatedAt" timestamptz, "mergedIntoId" uuid)
@@ -49,9 +63,10 @@ export function upsertItems(db, { listId, items, now }) {
          updated_at = excluded.updated_at, merged_into_id = excluded.merged_into_id,
          deleted_at = excluded.deleted_at
      )
-     UPDATE lists SET version = version + 1, updated_at = $3 WHERE id = $1
-     RETURNING version, updated_at`,
-    [listId, JSON.stringify(items), now],
+     SELECT version, updated_at,
+       CASE WHEN $6::timestamptz IS NOT NULL THEN record_list_edit($1, $5, $6) END
+     FROM list`,
+    [listId, JSON.stringify(items), now, version, editorId, notificationDueAt],
   );
 }
 

@@ -1,41 +1,37 @@
-import { formatInstantSql, SELECT_ITEMS } from './itemQueries.js';
+import { defineBatchedLookup } from '../../clients/batchedLookup.js';
+import { buildMemberCondition, formatInstantSql, SELECT_ITEMS } from './itemQueries.js';
 
-/** Restricts `lists` to the list $1, if the user $2 is a member. */
-const IS_MEMBER_LIST = `lists.id = $1
-  AND EXISTS (SELECT FROM list_members WHERE list_id = $1 AND user_id = $2)`;
+const MEMBER_KEY = { listId: 'uuid', userId: 'uuid' };
+const MATCHES_MEMBER_KEY = buildMemberCondition('key."listId"', 'key."userId"');
 
-export function findListVersion(db, { listId, userId }) {
-  return db.queryRow(`SELECT version, updated_at FROM lists WHERE ${IS_MEMBER_LIST}`, [
-    listId,
-    userId,
-  ]);
-}
+export const findListVersion = defineBatchedLookup(
+  MEMBER_KEY,
+  `SELECT version, updated_at FROM lists WHERE ${MATCHES_MEMBER_KEY}`,
+);
 
 /** Returns the list with its members in order of joining and its items in order of addition. */
-export function findList(db, { listId, userId }) {
-  return db.queryRow(
-    `SELECT lists.id, name, coalesce(initial_name, name) AS initial_name, owner_id, version,
-       updated_at, member_count, members, items
-     FROM lists,
-       LATERAL (
-         SELECT count(*) AS member_count, json_agg(member) AS members FROM (
-           SELECT user_id AS "userId", display_name AS "displayName",
-             CASE WHEN user_id = lists.owner_id THEN 'owner' ELSE 'editor' END AS role,
-             ${formatInstantSql('joined_at')} AS "joinedAt"
-           FROM list_members JOIN users ON users.id = user_id
-           WHERE list_id = $1 ORDER BY sequence_number
-         ) member
-       ) member_rows,
-       LATERAL (
-         SELECT coalesce(json_agg(list_item), '[]') AS items FROM (
-           ${SELECT_ITEMS}
-           WHERE item.list_id = lists.id AND NOT item.deleted ORDER BY item.sequence_number
-         ) list_item
-       ) item_rows
-     WHERE ${IS_MEMBER_LIST}`,
-    [listId, userId],
-  );
-}
+export const findList = defineBatchedLookup(
+  MEMBER_KEY,
+  `SELECT lists.id, name, coalesce(initial_name, name) AS initial_name, owner_id, version,
+     updated_at, member_count, members, items
+   FROM lists,
+     LATERAL (
+       SELECT count(*) AS member_count, json_agg(member) AS members FROM (
+         SELECT user_id AS "userId", display_name AS "displayName",
+           CASE WHEN user_id = lists.owner_id THEN 'owner' ELSE 'editor' END AS role,
+           ${formatInstantSql('joined_at')} AS "joinedAt"
+         FROM list_members JOIN users ON users.id = user_id
+         WHERE list_id = lists.id ORDER BY sequence_number
+       ) member
+     ) member_rows,
+     LATERAL (
+       SELECT coalesce(json_agg(list_item), '[]') AS items FROM (
+         ${SELECT_ITEMS}
+         WHERE item.list_id = lists.id AND NOT item.deleted ORDER BY item.sequence_number
+       ) list_item
+     ) item_rows
+   WHERE ${MATCHES_MEMBER_KEY}`,
+);
 
 export function listUserLists(db, userId) {
   return db.query(
@@ -53,10 +49,10 @@ export function listUserLists(db, userId) {
 
 /** Serialises the writes to one list until `transaction` ends. Returns undefined for a non-member. */
 export function lockListRow(transaction, { listId, userId }) {
-  return transaction.queryRow(`SELECT id FROM lists WHERE ${IS_MEMBER_LIST} FOR NO KEY UPDATE`, [
-    listId,
-    userId,
-  ]);
+  return transaction.queryRow(
+    `SELECT id FROM lists WHERE ${buildMemberCondition('$1', '$2')} FOR NO KEY UPDATE`,
+    [listId, userId],
+  );
 }
 
 /** Locks every list that names `userId`, and returns each one's `{ id, ownerId }`. */

@@ -1,6 +1,6 @@
 import { mergeListChanges } from '@bilberry/domain';
 import { sortBy } from 'es-toolkit/array';
-import { enqueueListNotification } from '../notifications/triggerService.js';
+import { getListNotificationDueAt } from '../notifications/triggerService.js';
 import { resolveChanges } from './changeService.js';
 import { listDeletedItems, upsertItems } from './itemQueries.js';
 import { findListVersion } from './queries.js';
@@ -25,20 +25,41 @@ async function loadStoredItems(db, list, changes) {
   return sortBy([...list.items, ...deletedItems], ['sequenceNumber']);
 }
 
+/** Merges the changes into `list`, and saves the result unless `list` is out of date. */
 async function applyChanges(context, list, { userId: editorId, changes: requestChanges }) {
   const { db, clock } = context;
   const now = clock.now();
   const changes = await resolveChanges(db, requestChanges, list.items);
   const storedItems = await loadStoredItems(db, list, changes);
   const { changedItems, ...result } = mergeListChanges(storedItems, changes, { editorId, now });
-  if (changedItems.length === 0) return { ...list, ...result };
+  if (changedItems.length === 0) return { ...list, ...result, isSaved: false };
 
-  const listId = list.id;
-  const { version, updatedAt } = await upsertItems(db, { listId, items: changedItems, now });
-  if (list.memberCount > 1) await enqueueListNotification(context, { listId, editorId });
+  const savedList = await upsertItems(db, {
+    listId: list.id,
+    version: list.version,
+    editorId,
+    items: changedItems,
+    notificationDueAt: list.memberCount > 1 ? getListNotificationDueAt(now) : null,
+    now,
+  });
+  if (!savedList) return { isSaved: false };
+
+  const { version, updatedAt } = savedList;
   const memberIds = list.members.map((member) => member.userId);
-  emitListChange(context, memberIds, { listId, version });
-  return { ...list, ...result, version, updatedAt };
+  emitListChange(context, memberIds, { listId: list.id, version });
+  return { ...list, ...result, version, updatedAt, isSaved: true };
+}
+
+/**
+ * The first attempt takes no lock, which saves three round trips. Only a save proves that no other
+ * write came between its reads, so any other outcome is decided again under the lock.
+ */
+async function pushChanges(context, request) {
+  const list = await applyChanges(context, await getList(context, request), request);
+  if (list.isSaved) return list;
+  return runListTransaction(context, request, (transactionContext, lockedList) =>
+    applyChanges(transactionContext, lockedList, request),
+  );
 }
 
 /** Merges `request.changes` and returns the list, or undefined if nothing changed on either side. */
@@ -46,8 +67,6 @@ export async function syncList(context, request) {
   const list =
     request.changes.length === 0
       ? await pollList(context, request)
-      : await runListTransaction(context, request, (transactionContext, lockedList) =>
-          applyChanges(transactionContext, lockedList, request),
-        );
+      : await pushChanges(context, request);
   return list && { ...list, serverTime: context.clock.now() };
 }

@@ -1,8 +1,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { enqueueJob } from '../../jobs/queries.js';
-import { insertPendingEdit } from './listQueries.js';
 
-// Call these functions with the transaction that causes the notification as `context.db`.
+// Call the enqueue functions with the transaction that causes the notification as `context.db`.
 
 // Promotions that are published one after another within this delay share the day's one message.
 const OFFER_DELAY_SECONDS = 5;
@@ -24,12 +23,10 @@ export async function enqueueSpecialDayNotifications({ db, clock }, storeIds) {
 }
 
 /**
- * Records that `editorId` changed `listId`. The edits of all lists are sent in one batch per
- * interval, one to two intervals later, so only the first edit of a batch enqueues a job.
+ * Returns the `due_at` for the SQL function record_list_edit. The edits of all lists are sent in one
+ * batch per interval, one to two intervals later.
  */
-export async function enqueueListNotification({ db, clock }, { listId, editorId }) {
-  const batchIndex = Math.ceil(clock.now() / LIST_BATCH_INTERVAL_MS) + 1;
-  const dueAt = new Date(batchIndex * LIST_BATCH_INTERVAL_MS);
-  const edit = await insertPendingEdit(db, { listId, editorId, dueAt });
-  if (edit?.isFirstDue) await enqueueJob(db, { name: 'sendListNotifications', runAt: dueAt });
+export function getListNotificationDueAt(now) {
+  const batchIndex = Math.ceil(now / LIST_BATCH_INTERVAL_MS) + 1;
+  return new Date(batchIndex * LIST_BATCH_INTERVAL_MS);
 }
