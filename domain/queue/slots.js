@@ -11,7 +11,11 @@ export function getSlotEnd(start) {
 }
 
 function containsSlot(periods, start) {
-  return periods.some((period) => period.start <= start && getSlotEnd(start) <= period.end);
+  const startMs = start.getTime();
+  return periods.some(
+    (period) =>
+      period.start.getTime() <= startMs && startMs + SLOT_DURATION_MS <= period.end.getTime(),
+  );
 }
 
 /** Returns true if `store` is open for the whole slot that begins at the Date `start`. */

@@ -8,7 +8,8 @@ const MS_PER_DAY = 86_400_000;
  */
 export function getStoreDateTime(store, instant) {
   const { offsetMinutes } =
-    store.utcOffsets.findLast(({ from }) => new Date(from) <= instant) ?? store.utcOffsets[0];
+    store.utcOffsets.findLast(({ from }) => Date.parse(from) <= instant.getTime()) ??
+    store.utcOffsets[0];
   const isoString = new Date(instant.getTime() + offsetMinutes * MS_PER_MINUTE).toISOString();
   return { date: isoString.slice(0, 10), time: isoString.slice(11, 16) };
 }

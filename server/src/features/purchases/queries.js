@@ -24,13 +24,14 @@ export function listPurchases(db, { userId, after = FIRST_KEY, limit }) {
   );
 }
 
-/** Returns the lines of the newest `purchaseLimit` purchases, with `ean` in the catalogue's form. */
-export function listRecentPurchaseLines(db, { userId, purchaseLimit }) {
+/** Returns `{ at, eans }` of the newest `purchaseLimit` purchases, in the catalogue's form. */
+export function listRecentPurchaseEans(db, { userId, purchaseLimit }) {
   return db.query(
-    `SELECT id AS purchase_id, at, coalesce("normalizedEan", ean) AS ean, "desc"
-     FROM (${NEWEST_PURCHASES}) purchases,
-       jsonb_to_recordset(lines) AS line (ean text, "normalizedEan" text, "desc" text)
-     ORDER BY at DESC, id DESC`,
+    `SELECT at, (
+       SELECT coalesce(json_agg(coalesce("normalizedEan", ean)), '[]')
+       FROM jsonb_to_recordset(lines) AS line (ean text, "normalizedEan" text) WHERE ean <> ''
+     ) AS eans
+     FROM (${NEWEST_PURCHASES}) purchases ORDER BY at DESC, id DESC`,
     [userId, purchaseLimit, FIRST_KEY.at, FIRST_KEY.id],
   );
 }

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { createProduct, createStore } from '../../../testing/factories.js';
 import { createCardholder, createPurchase, refundPurchase } from '../../../testing/loyalty.js';
 import { startTestServer } from '../../../testing/testServer.js';
-import { listRecentPurchaseLines } from './queries.js';
+import { listRecentPurchaseEans } from './queries.js';
 
 const server = await startTestServer();
 const { storeCode } = await createStore(server, { timezone: 'Europe/Rome' });
@@ -82,16 +82,15 @@ test('names the catalogue product of a line with a UPC-A code', async () => {
   assert.equal(items[0].lines[0].productName, 'Tissues');
 });
 
-test('lists the lines of the newest purchaseLimit purchases', async () => {
+test('lists the EANs of the newest purchaseLimit purchases', async () => {
   const { user } = await createHistory([
-    { at: '2027-01-01T10:00:00Z', lines: [{ desc: 'Tea', total: '10.00' }] },
-    { at: '2027-01-02T10:00:00Z', lines: [{ desc: 'Milk', total: '10.00' }] },
+    { at: '2027-01-01T10:00:00Z', lines: [{ desc: 'Tea', total: '10.00', ean: '96385074' }] },
+    { at: '2027-01-02T10:00:00Z', lines: [{ desc: 'Milk', total: '10.00', ean: '55123457' }] },
   ]);
 
-  const lines = await listRecentPurchaseLines(server.db, { userId: user.id, purchaseLimit: 1 });
+  const purchases = await listRecentPurchaseEans(server.db, { userId: user.id, purchaseLimit: 1 });
 
-  const descriptions = lines.map((line) => line.desc);
-  assert.deepEqual(descriptions, ['Milk']);
+  assert.deepEqual(purchases, [{ at: new Date('2027-01-02T10:00:00Z'), eans: ['55123457'] }]);
 });
 
 test("sums the last 12 months on the store's clock", async () => {

@@ -1,6 +1,4 @@
-import { TZDate } from '@date-fns/tz';
 import { addHours } from 'date-fns/addHours';
-import { format } from 'date-fns/format';
 import { subHours } from 'date-fns/subHours';
 import { subMonths } from 'date-fns/subMonths';
 import { ApiError } from '../../errors/ApiError.js';
@@ -41,12 +39,16 @@ export async function getRecentReceipts({ db, clock }, userId) {
   return addLineProducts(db, receipts);
 }
 
+function formatUtcMonth(instant) {
+  return instant.toISOString().slice(0, 7);
+}
+
 /** Returns the 'YYYY-MM' months of the summary that ends with `lastMonth`, oldest first. */
 function listSummaryMonths(lastMonth) {
-  const lastMonthStart = new TZDate(`${lastMonth}-01T00:00:00Z`, 'UTC');
+  const [year, month] = lastMonth.split('-').map(Number);
   return Array.from({ length: SUMMARY_MONTH_COUNT }, (_, index) =>
-    format(subMonths(lastMonthStart, index), 'yyyy-MM'),
-  ).reverse();
+    formatUtcMonth(new Date(Date.UTC(year, month - SUMMARY_MONTH_COUNT + index))),
+  );
 }
 
 export async function getSpendingSummary({ db, clock }, userId) {
@@ -58,7 +60,7 @@ export async function getSpendingSummary({ db, clock }, userId) {
   });
 
   // A store east of UTC can have a purchase in a month that has not yet begun in UTC.
-  const utcMonth = now.toISOString().slice(0, 7);
+  const utcMonth = formatUtcMonth(now);
   const lastMonth = totals.findLast(({ month }) => month > utcMonth)?.month ?? utcMonth;
   const months = listSummaryMonths(lastMonth).map(
     (month) =>

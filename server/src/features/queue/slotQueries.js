@@ -4,7 +4,7 @@ export function findSlot(db, slotId) {
 
 export function listSlotsByStart(db, { storeId, starts }) {
   return db.query(
-    `SELECT id, store_id, start, booked FROM queue_slots
+    `SELECT id, start, booked FROM queue_slots
      WHERE store_id = $1 AND start = ANY($2)
      ORDER BY start`,
     [storeId, starts],

@@ -24,9 +24,8 @@ export async function listSlots({ db, clock }, storeId) {
   const now = clock.now();
   const store = addUtcOffsets(schedule, now);
   const slots = await findOrCreateSlots(db, { storeId, starts: listSlotStarts(store, now) });
-  return slots.map((slot) => ({
-    ...slot,
-    ...getStoreDateTime(store, slot.start),
-    capacity: store.queueSlotCapacity,
-  }));
+  return slots.map(({ id, start, booked }) => {
+    const { date, time } = getStoreDateTime(store, start);
+    return { id, storeId: store.id, start, date, time, booked, capacity: store.queueSlotCapacity };
+  });
 }

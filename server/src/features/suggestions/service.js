@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit/array';
 import { listProductsByEans } from '../products/queries.js';
-import { listRecentPurchaseLines } from '../purchases/queries.js';
+import { listRecentPurchaseEans } from '../purchases/queries.js';
 import { findUser } from '../users/queries.js';
 import { RANKED_PURCHASE_COUNT, rankRepurchaseEans, SUGGESTION_COUNT } from './ranking.js';
 
@@ -12,9 +12,12 @@ export async function getRepurchaseSuggestions({ db }, userId) {
   const user = await findUser(db, userId);
   if (!user?.purchaseSuggestionsEnabled) return [];
 
-  const lines = await listRecentPurchaseLines(db, { userId, purchaseLimit: RANKED_PURCHASE_COUNT });
+  const purchases = await listRecentPurchaseEans(db, {
+    userId,
+    purchaseLimit: RANKED_PURCHASE_COUNT,
+  });
   const suggestions = [];
-  for (const eans of chunk(rankRepurchaseEans(lines), LOOKUP_BATCH_SIZE)) {
+  for (const eans of chunk(rankRepurchaseEans(purchases), LOOKUP_BATCH_SIZE)) {
     const products = await listProductsByEans(db, eans);
     suggestions.push(...products.filter((product) => !product.isWithdrawn));
     if (suggestions.length >= SUGGESTION_COUNT) break;
