@@ -21,7 +21,7 @@ import { walletFeature } from './wallet/feature';
  *   `path` is the deep link. A `signInPrompt`, `{ title, icon, hint }`, is shown to guests instead.
  * - `tab`: a route with an `icon`, shown in the tab bar.
  * - `slices`: Redux slices held in memory.
- * - `persistedSlices`: `{ slice, migrations? }`, kept on the phone; see utils/persistence.js.
+ * - `persistedSlices`: `{ slice }` entries that are kept on the phone; see utils/persistence.js.
  * - `restoreState`: a thunk creator that is awaited before the first render.
  * - `listeners`: entries for Redux Toolkit's listener middleware.
  * - `Effects`: a component that stays mounted once navigation is ready.

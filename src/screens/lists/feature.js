@@ -5,8 +5,8 @@ import { ListEffects } from './ListEffects';
 import { ListOptions } from './ListOptions';
 import { Lists } from './Lists';
 import { Scanner } from './Scanner';
-import { listCacheSlice } from './store/cacheSlice';
-import { listListeners } from './store/listeners';
+import { limitListCache, listCacheSlice } from './store/cacheSlice';
+import { LIST_LISTENERS } from './store/listeners';
 import { pendingListsSlice } from './store/pendingSlice';
 import { restorePendingLists } from './store/pendingStorage';
 import { listSyncSlice } from './store/syncSlice';
@@ -40,8 +40,8 @@ export const listsFeature = {
     },
   ],
   slices: [pendingListsSlice, listSyncSlice],
-  persistedSlices: [{ slice: listCacheSlice }],
+  persistedSlices: [{ slice: listCacheSlice, limitState: limitListCache }],
   restoreState: restorePendingLists,
-  listeners: listListeners,
+  listeners: LIST_LISTENERS,
   Effects: ListEffects,
 };

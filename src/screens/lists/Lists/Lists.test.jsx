@@ -40,6 +40,24 @@ test('shows a list that was created offline after a restart', async () => {
   expect(screen.getByLabelText('Party, No items yet, waiting to sync')).toBeVisible();
 });
 
+test('stores only the most recently changed lists that fit in storage', async () => {
+  const items = [buildItem('Milk', { note: 'x'.repeat(500_000) })];
+  const list = { items, members: [], version: 1, serverTime: '2027-01-11T10:00:00Z' };
+  const olderList = { ...list, id: 'list-1', name: 'Older', updatedAt: '2027-01-01T00:00:00Z' };
+  const newerList = { ...list, id: 'list-2', name: 'Newer', updatedAt: '2027-01-02T00:00:00Z' };
+  const routes = {
+    'GET /lists': { items: [olderList, newerList] },
+    'POST /lists/list-1/sync': olderList,
+    'POST /lists/list-2/sync': newerList,
+  };
+  const { restartApp } = await renderApp({ path: '/lists', routes });
+  await screen.findByText('Older');
+
+  await restartApp({ isOnline: false });
+
+  expect(screen.getByText(/^(Older|Newer)$/)).toHaveTextContent('Newer');
+});
+
 test('warns about pending changes before a sign-out, and then erases them', async () => {
   const { services, restartApp } = await createListOffline();
   await restartApp({ initialUrl: 'bilberry://profile' });

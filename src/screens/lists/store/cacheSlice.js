@@ -1,5 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { limitByJsonLength, MAX_STORED_LENGTHS } from '../../../utils/persistence';
 import { isSessionEnd } from '../../../utils/session/slice';
 import { listRemoved, syncSucceeded } from './actions';
 import { changesQueued } from './pendingSlice';
@@ -30,6 +31,15 @@ function storeResponse(state, { payload: { listId, response, receivedAt } }) {
   state.listsById[listId] = { ...list, items };
   // The response's latency makes the corrected time early, never ahead of the server's.
   state.clockOffsetMs = Date.parse(serverTime) - receivedAt;
+}
+
+/** Returns `state` with the most recently changed lists that fit in storage. */
+export function limitListCache(state) {
+  const entries = Object.entries(state.listsById).sort(
+    ([, first], [, second]) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+  );
+  const recentEntries = limitByJsonLength(entries, MAX_STORED_LENGTHS.listCache);
+  return { ...state, listsById: Object.fromEntries(recentEntries) };
 }
 
 /** The lists as the server last sent them. Losing this slice loses no edit. */

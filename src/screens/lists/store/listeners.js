@@ -6,7 +6,7 @@ import { savePendingLists } from './pendingStorage';
 import { selectCachedList } from './selectors';
 import { reconcileLists, retrySyncs, syncList } from './sync';
 
-export const listListeners = [
+export const LIST_LISTENERS = [
   {
     predicate: (action, state, previousState) =>
       selectPendingListsByUserId(state) !== selectPendingListsByUserId(previousState) &&
