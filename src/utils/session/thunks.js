@@ -10,12 +10,16 @@ import {
 export const SESSION_TOKEN_KEY = 'sessionToken';
 const UNREVOKED_TOKEN_KEY = 'unrevokedSessionToken';
 
+/** The read fails on Android if the keystore was reset, as after restoring a backup. */
+function readToken(secureStorage, key) {
+  return secureStorage.getItem(key).catch(() => null);
+}
+
 /** Reads the token of the persisted user. iOS keeps a token across a reinstall; that one is ignored. */
 export function restoreSession() {
   return async (dispatch, getState, { secureStorage }) => {
     if (!selectIsSignedIn(getState())) return;
-    // The read fails on Android if the keystore was reset, as after restoring a backup.
-    const token = await secureStorage.getItem(SESSION_TOKEN_KEY).catch(() => null);
+    const token = await readToken(secureStorage, SESSION_TOKEN_KEY);
     dispatch(token ? tokenRestored(token) : sessionExpired());
   };
 }
@@ -30,7 +34,7 @@ export function startSession({ token, user }) {
 /** Revokes the session of the last sign-out. Without an answer, the token waits for the next call. */
 export function revokePreviousSession() {
   return async (dispatch, getState, { http, secureStorage }) => {
-    const token = await secureStorage.getItem(UNREVOKED_TOKEN_KEY);
+    const token = await readToken(secureStorage, UNREVOKED_TOKEN_KEY);
     if (!token) return;
     try {
       const headers = { Authorization: `Bearer ${token}` };

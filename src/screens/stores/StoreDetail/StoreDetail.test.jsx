@@ -78,6 +78,16 @@ test("clears a user's favourite on the server", async () => {
   expect(listSentFavourites(server)).toEqual([null]);
 });
 
+test('keeps a new favourite when an earlier GET /me answers after it', async () => {
+  const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 5000, TEST_USER));
+  await renderDetail({ routes: { 'GET /me': respondSlowly } });
+  await pressButton('Set as favourite store');
+
+  await advanceTime(5000);
+
+  expect(screen.getByRole('button', { name: 'Remove as favourite store' })).toBeVisible();
+});
+
 test('restores the star when saving the favourite fails', async () => {
   await renderDetail({ routes: { 'PATCH /me': failWithNetworkError() } });
 
