@@ -1,9 +1,7 @@
-import { useIsScreenActive } from '../../utils/hooks/useIsScreenActive';
 import { api } from '../../utils/http/api';
 import { ESSENTIAL_CACHE, updateCachedResult } from '../../utils/http/offlineCache';
 import { useCachedQuery } from '../../utils/http/useCachedQuery';
-
-const POLLING_INTERVAL_MS = 30_000;
+import { usePollingOptions } from '../../utils/http/usePollingOptions';
 
 function storeBooking(booking) {
   return updateCachedResult({ endpointName: 'getBookings', cache: ESSENTIAL_CACHE }, (result) => ({
@@ -45,10 +43,6 @@ const queueApi = api.enhanceEndpoints({ addTagTypes: ['Queue'] }).injectEndpoint
 });
 
 export const { useCreateBookingMutation, useCancelBookingMutation } = queueApi;
-
-function usePollingOptions() {
-  return { pollingInterval: useIsScreenActive() ? POLLING_INTERVAL_MS : 0 };
-}
 
 export function useQueueSlots(storeId) {
   return queueApi.useGetQueueSlotsQuery(storeId, usePollingOptions());

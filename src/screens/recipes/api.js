@@ -3,9 +3,6 @@ import { BROWSING_CACHE } from '../../utils/http/offlineCache';
 
 const PHOTO_UPLOAD_TIMEOUT_MS = 60_000;
 
-// The retry of a deletion whose response was lost gets 404.
-const isDeletedStatus = (status) => status === 204 || status === 404;
-
 const omitById = (records, id) => records.filter((record) => record.id !== id);
 
 function storeRecipe(library, recipe) {
@@ -83,11 +80,7 @@ export const recipesApi = api.enhanceEndpoints({ addTagTypes: ['RecipeLibrary'] 
     ),
     deleteRecipe: build.mutation(
       defineLibraryMutation({
-        query: (recipeId) => ({
-          method: 'DELETE',
-          url: `/recipes/${recipeId}`,
-          validateStatus: isDeletedStatus,
-        }),
+        query: (recipeId) => ({ method: 'DELETE', url: `/recipes/${recipeId}` }),
         updateLibrary(library, result, recipeId) {
           library.recipes = omitById(library.recipes, recipeId);
           for (const cookbook of library.cookbooks) {
@@ -120,11 +113,7 @@ export const recipesApi = api.enhanceEndpoints({ addTagTypes: ['RecipeLibrary'] 
     ),
     deleteCookbook: build.mutation(
       defineLibraryMutation({
-        query: (cookbookId) => ({
-          method: 'DELETE',
-          url: `/cookbooks/${cookbookId}`,
-          validateStatus: isDeletedStatus,
-        }),
+        query: (cookbookId) => ({ method: 'DELETE', url: `/cookbooks/${cookbookId}` }),
         updateLibrary(library, result, cookbookId) {
           library.cookbooks = omitById(library.cookbooks, cookbookId);
         },

@@ -1,6 +1,16 @@
 import { api, CURSOR_PAGING, getPagedItems } from '../../utils/http/api';
-import { BROWSING_CACHE, ESSENTIAL_CACHE } from '../../utils/http/offlineCache';
+import { BROWSING_CACHE, ESSENTIAL_CACHE, updateCachedResult } from '../../utils/http/offlineCache';
 import { useCachedQuery } from '../../utils/http/useCachedQuery';
+
+/** Caches a new redemption at once, so that its code opens offline even if the refetch fails. */
+function storeRedemption(redemption) {
+  const query = { endpointName: 'getRedemptions', cache: ESSENTIAL_CACHE };
+  return updateCachedResult(query, (result) => {
+    const page = result?.pages[0] ?? { items: [] };
+    const otherItems = page.items.filter(({ id }) => id !== redemption.id);
+    return { pages: [{ ...page, items: [redemption, ...otherItems] }], pageParams: [null] };
+  });
+}
 
 const rewardsApi = api
   .enhanceEndpoints({ addTagTypes: ['Ledger', 'Redemptions', 'Rewards'] })
@@ -23,7 +33,11 @@ const rewardsApi = api
           url: `/rewards/${reward.id}/redeem`,
           data: { id, pointsCost: reward.pointsCost },
         }),
-        invalidatesTags: ['Ledger', 'Rewards'],
+        async onQueryStarted(argument, { dispatch, queryFulfilled }) {
+          const response = await queryFulfilled.catch(() => null);
+          if (response) dispatch(storeRedemption(response.data));
+          dispatch(api.util.invalidateTags(['Ledger', 'Rewards']));
+        },
       }),
       cancelRedemption: build.mutation({
         query: (id) => ({ method: 'POST', url: `/redemptions/${id}/cancel`, data: {} }),
@@ -32,12 +46,7 @@ const rewardsApi = api
     }),
   });
 
-export const { useCancelRedemptionMutation } = rewardsApi;
-
-/** Returns the mutation that creates a redemption. All callers share its last result. */
-export function useRedemptionMutation() {
-  return rewardsApi.useCreateRedemptionMutation({ fixedCacheKey: 'lastRedemption' });
-}
+export const { useCancelRedemptionMutation, useCreateRedemptionMutation } = rewardsApi;
 
 export function useRewards() {
   const query = useCachedQuery(rewardsApi.endpoints.getRewards);

@@ -1,7 +1,9 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query/react';
+import { MAX_STORED_LENGTHS } from '../persistence';
 import { isSessionEnd } from '../session/slice';
 import { api } from './api';
+import { isNotFoundError } from './errors';
 
 const resultUpdated = createAction('offlineCache/resultUpdated');
 
@@ -22,26 +24,28 @@ function keepFirstPage(data) {
 /**
  * Creates a slice with the last result of each query whose endpoint has
  * `extraOptions: { offlineCache: name }`. Entries are newest first, and the oldest are dropped when
- * their JSON exceeds `maxLength` characters.
+ * their JSON exceeds the slice's limit.
  */
-function createCacheSlice(name, maxLength) {
+function createCacheSlice(name) {
+  const maxLength = MAX_STORED_LENGTHS[name];
+
   function storeResult(entries, action) {
     const { offlineCache, key, result, receivedAt } = readCacheWrite(action);
     const oldIndex = entries.findIndex((entry) => entry.key === key);
     if (oldIndex >= 0) entries.splice(oldIndex, 1);
     if (offlineCache !== name) return;
 
-    const data = keepFirstPage(result);
-    const { length } = JSON.stringify(data);
+    const newEntry = { key, data: keepFirstPage(result), receivedAt };
+    const { length } = JSON.stringify(newEntry);
     if (length > maxLength) return;
-    entries.unshift({ key, data, length, receivedAt });
+    entries.unshift({ ...newEntry, length });
 
     let totalLength = entries.reduce((sum, entry) => sum + entry.length, 0);
     while (totalLength > maxLength) totalLength -= entries.pop().length;
   }
 
   function isNotFoundResult({ meta, payload }) {
-    return meta?.requestStatus === 'rejected' && payload?.status === 404 && !payload.isRetryable;
+    return meta?.requestStatus === 'rejected' && isNotFoundError(payload);
   }
 
   return createSlice({
@@ -58,10 +62,9 @@ function createCacheSlice(name, maxLength) {
   });
 }
 
-// Android's AsyncStorage holds 6 MB in total and reads at most 2 MB per key. There are two caches so
-// that browsing cannot evict what the shopper needs at the checkout.
-export const essentialCacheSlice = createCacheSlice('essentialCache', 300_000);
-export const browsingCacheSlice = createCacheSlice('browsingCache', 700_000);
+// There are two caches so that browsing cannot evict what the shopper needs at the checkout.
+export const essentialCacheSlice = createCacheSlice('essentialCache');
+export const browsingCacheSlice = createCacheSlice('browsingCache');
 
 /** `extraOptions` for small results that must open offline, such as the card and tickets. */
 export const ESSENTIAL_CACHE = { offlineCache: essentialCacheSlice.name };

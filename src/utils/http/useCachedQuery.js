@@ -1,5 +1,6 @@
 import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query/react';
 import { useSelector } from 'react-redux';
+import { isNotFoundError } from './errors';
 import { selectCacheEntry } from './offlineCache';
 
 /**
@@ -12,8 +13,7 @@ export function useCachedQuery(endpoint, queryArgs, options) {
   const key = defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs });
   const entry = useSelector((state) => selectCacheEntry(state, key));
 
-  const isNotFound = result.error?.status === 404 && !result.error.isRetryable;
-  if (options?.skip || isNotFound) return { ...result, data: undefined };
+  if (options?.skip || isNotFoundError(result.error)) return { ...result, data: undefined };
   return {
     ...result,
     data: result.currentData ?? entry?.data,

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { UNEXPECTED_ERROR } from './baseQuery';
+import { UNEXPECTED_ERROR } from './errors';
 
 /**
  * Tracks the async `runAction`, which typically awaits `mutation(...).unwrap()`. `submit` ignores a

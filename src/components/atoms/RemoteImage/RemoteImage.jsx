@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectIsOnline } from '../../../utils/appStatus';
 import { getImageUrl } from '../../../utils/images';
 import { Icon } from '../Icon/Icon';
 import { useStyles } from './styles';
@@ -20,8 +22,10 @@ export function RemoteImage({
   ...props
 }) {
   const styles = useStyles();
-  const [failedUrl, setFailedUrl] = useState(null);
-  if (!url || url === failedUrl) {
+  // A change of connectivity makes a new attempt, so an image that failed offline loads later.
+  const attemptKey = `${useSelector(selectIsOnline)}:${url}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState(null);
+  if (!url || attemptKey === failedAttemptKey) {
     return (
       <View style={[styles.fallback, style]}>
         <Icon name={fallbackIcon} size={size === 'thumbnail' ? 18 : 40} />
@@ -33,7 +37,7 @@ export function RemoteImage({
       source={{ uri: getImageUrl(url, size), headers }}
       recyclingKey={url}
       accessibilityLabel={label}
-      onError={() => setFailedUrl(url)}
+      onError={() => setFailedAttemptKey(attemptKey)}
       style={style}
       {...props}
     />

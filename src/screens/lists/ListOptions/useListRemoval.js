@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useConfirmation } from '../../../components';
 import { formatCount } from '../../../utils/formatting';
+import { ignoreNotFoundError } from '../../../utils/http/errors';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { openTab } from '../../../utils/navigation';
 import { useDeleteListMutation, useLeaveListMutation } from '../api';
@@ -20,7 +21,7 @@ function describeDeletion({ items, members }) {
   return `The list and its ${formatCount(items.length, 'item')} will be deleted ${scope}.`;
 }
 
-/** Returns the confirmed actions that end the user's membership, and their `removal` request. */
+/** Returns the confirmed actions that end the user's membership, and their `listRemoval` request. */
 export function useListRemoval(list) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -31,7 +32,7 @@ export function useListRemoval(list) {
 
   const listRemoval = useSubmission(async (sendRemoval) => {
     await dispatch(flushList(list.id));
-    await sendRemoval(list.id).unwrap();
+    await sendRemoval(list.id).unwrap().catch(ignoreNotFoundError);
     dispatch(listRemoved({ listId: list.id }));
     if (navigation.isFocused()) openTab(navigation, 'Lists');
   });

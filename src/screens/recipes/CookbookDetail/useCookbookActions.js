@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useConfirmation, useToast } from '../../../components';
+import { ignoreNotFoundError } from '../../../utils/http/errors';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { useDeleteCookbookMutation, useSetRecipeSavedMutation } from '../api';
 
@@ -23,8 +24,8 @@ export function useCookbookActions(cookbook) {
     });
   });
   const deletion = useSubmission(async () => {
-    await deleteCookbook(cookbook.id).unwrap();
-    navigation.goBack();
+    await deleteCookbook(cookbook.id).unwrap().catch(ignoreNotFoundError);
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   async function confirmDeletion() {

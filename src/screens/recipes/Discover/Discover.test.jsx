@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, pressButton, renderApp, TEST_USER } from '../../../testing';
-import { RECIPE_ROUTES } from '../testing';
+import { PASTA_RECIPE, RECIPE_ROUTES } from '../testing';
 
 const RECENT_PURCHASES = {
   items: [{ id: 'purchase-1', lines: [{ desc: 'SPNCH 200G', productName: 'Baby spinach 200 g' }] }],
@@ -95,4 +95,41 @@ test('keeps the display awake on a recipe', async () => {
   await advanceTime(0);
 
   expect(device.state.keepAwakeRequestCount).toBe(1);
+});
+
+test('loads a photo again when the connection returns', async () => {
+  const recipe = { ...PASTA_RECIPE, photoUrl: 'https://images.bilberry.example/pasta.webp' };
+  const { device } = await openDiscover({
+    routes: { 'GET /me/recipe-library': { cookbooks: [], recipes: [recipe] } },
+  });
+  await pressButton(/Tomato pasta/);
+  await act(async () => device.update({ isOnline: false }));
+  fireEvent(screen.getByLabelText('Tomato pasta'), 'error', { nativeEvent: {} });
+  expect(screen.queryByLabelText('Tomato pasta')).toBeNull();
+
+  await act(async () => device.update({ isOnline: true }));
+
+  expect(screen.getByLabelText('Tomato pasta')).toBeVisible();
+});
+
+test('leaves the loyalty card open when a slow save of the tastes completes', async () => {
+  const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 5000, TEST_USER));
+  await openDiscover({ routes: { 'PATCH /me': respondSlowly } });
+  await pressButton('My tastes');
+  await pressButton('Save');
+  await pressButton('Show loyalty card');
+
+  await advanceTime(5000);
+
+  expect(screen.getByRole('heading', { name: 'Loyalty card' })).toBeVisible();
+});
+
+test("stores a change that is made after the phone's clock is set back", async () => {
+  const { restartApp } = await openDiscover();
+  jest.setSystemTime(new Date('2027-01-11T09:00:00Z'));
+  await pressButton('Add Eggs');
+
+  await restartApp();
+
+  expect(await screen.findByRole('button', { name: 'Remove Eggs' })).toBeVisible();
 });

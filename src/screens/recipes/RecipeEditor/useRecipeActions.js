@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useConfirmation, useToast } from '../../../components';
 import { useDiscardPrompt } from '../../../components/molecules/DialogHost/useDiscardPrompt';
 import { useServices } from '../../../services/useServices';
+import { ignoreNotFoundError } from '../../../utils/http/errors';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import {
   useDeleteRecipeMutation,
@@ -49,7 +50,7 @@ export function useRecipeActions(recipe, form) {
   );
 
   const deletion = useSubmission(async () => {
-    await deleteRecipe(recipe.id).unwrap();
+    await deleteRecipe(recipe.id).unwrap().catch(ignoreNotFoundError);
     showToast({ message: `Deleted ${recipe.title}` });
     allowLeaving();
     const isAboveDetail = navigation.getState().routes.at(-2)?.name === 'RecipeDetail';

@@ -35,7 +35,7 @@ export function TastePreferences({ navigation }) {
     await updateUser({ tastePrefs: selectedTags }).unwrap();
     showToast({ message: 'Taste preferences saved' });
     allowLeaving();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   return (

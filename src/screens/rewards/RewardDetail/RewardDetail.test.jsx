@@ -71,6 +71,16 @@ test('shows the new code when the connection drops right after Redeem', async ()
   expect(await screen.findByText('1234 5678 9012')).toBeVisible();
 });
 
+test('stores the new code for offline use even if no later request completes', async () => {
+  const { server, restartApp } = await openReward({ [REDEEM_ROUTE]: REDEMPTION });
+  server.setRoutes({ 'GET /redemptions': failWithNetworkError() });
+  await redeemReward();
+
+  await restartApp({ isOnline: false, initialUrl: 'bilberry://redemptions/redemption-1' });
+
+  expect(screen.getByText('1234 5678 9012')).toBeVisible();
+});
+
 test('disables Redeem offline and gives the reason', async () => {
   const { device } = await openReward();
   await screen.findByText('Teapot');

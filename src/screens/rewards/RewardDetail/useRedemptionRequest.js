@@ -6,7 +6,7 @@ import { useServices } from '../../../services/useServices';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { selectUser } from '../../../utils/session/slice';
 import { formatPoints } from '../../loyalty/formatting';
-import { useRedemptionMutation } from '../api';
+import { useCreateRedemptionMutation } from '../api';
 import { redemptionRequested, redemptionResolved, selectUnresolvedRedemptionId } from '../slice';
 
 // The server recognises a replay before it raises one of these, so no attempt has spent points.
@@ -26,7 +26,7 @@ export function useRedemptionRequest(rewardId) {
   const dispatch = useDispatch();
   const requestConfirmation = useConfirmation();
   const { generateUuid, haptics } = useServices();
-  const [createRedemption] = useRedemptionMutation();
+  const [createRedemption] = useCreateRedemptionMutation();
   const userId = useSelector(selectUser).id;
   const unresolvedId = useSelector((state) =>
     selectUnresolvedRedemptionId(state, { userId, rewardId }),

@@ -94,6 +94,15 @@ test('needs a connection when the phone is offline', async () => {
   expect(screen.getByText('Payment needs a connection')).toBeVisible();
 });
 
+test('does not prompt above the loyalty card when the connection returns', async () => {
+  const { device } = await openPay({ device: { isOnline: false } });
+  await pressButton('Show my loyalty card');
+
+  await act(async () => device.update({ isOnline: true }));
+
+  expect(device.getCalls('confirmIdentity')).toEqual([]);
+});
+
 test('needs a connection when the server is unreachable', async () => {
   await openPay({ routes: { [TOKEN_ROUTE]: failWithNetworkError() } });
 

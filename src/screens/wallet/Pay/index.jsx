@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { Card, QueryFallback, Screen, SectionTitle } from '../../../components';
 import { selectIsOnline } from '../../../utils/appStatus';
+import { isConnectionError } from '../../../utils/http/errors';
 import { useCachedQuery } from '../../../utils/http/useCachedQuery';
 import { walletApi } from '../api';
 import { CardRows } from '../CardRows';
@@ -11,8 +12,7 @@ import { usePayToken } from './usePayToken';
 import { usePayTokenStatus } from './usePayTokenStatus';
 
 function useIsConnected(lastRequest) {
-  const isUnanswered = ['NETWORK_ERROR', 'TIMEOUT'].includes(lastRequest.error?.code);
-  return useSelector(selectIsOnline) && !isUnanswered;
+  return useSelector(selectIsOnline) && !isConnectionError(lastRequest.error);
 }
 
 export function Pay() {

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices } from '../../../services/useServices';
 import { selectIsOnline } from '../../../utils/appStatus';
+import { useIsScreenActive } from '../../../utils/hooks/useIsScreenActive';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { useCreatePayTokenMutation } from '../api';
 import { readClocks } from './clocks';
@@ -10,11 +11,13 @@ const PROMPT_MESSAGE = "Confirm it's you to pay";
 
 /**
  * `tokenRequest.submit(cardId?)` asks for biometrics or the passcode, every time, and then sets
- * `token`. It runs once by itself, as soon as the phone is online and `hasUsableDefaultCard`.
+ * `token`. It runs once by itself, as soon as the screen is active, the phone is online and
+ * `hasUsableDefaultCard`.
  */
 export function usePayToken(hasUsableDefaultCard) {
   const { authenticationPrompt } = useServices();
   const isOnline = useSelector(selectIsOnline);
+  const canStart = useIsScreenActive() && isOnline && hasUsableDefaultCard;
   const [createPayToken] = useCreatePayTokenMutation();
   const [token, setToken] = useState(null);
   const [hasScreenLock, setHasScreenLock] = useState(true);
@@ -38,7 +41,7 @@ export function usePayToken(hasUsableDefaultCard) {
   });
 
   useEffect(() => {
-    if (hasStartedRef.current || !hasUsableDefaultCard || !isOnline) return;
+    if (hasStartedRef.current || !canStart) return;
     hasStartedRef.current = true;
     tokenRequest.submit();
   });

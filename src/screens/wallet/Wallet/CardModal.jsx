@@ -1,4 +1,5 @@
 import { Button, FormModal, Text, useConfirmation, useToast } from '../../../components';
+import { ignoreNotFoundError } from '../../../utils/http/errors';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { useRemoveWalletCardMutation, useSetDefaultCardMutation } from '../api';
 import { formatCardExpiry, formatCardName } from '../cardText';
@@ -8,11 +9,6 @@ function describeUsage({ isExpired, isDefault }) {
   return isDefault
     ? 'You pay with this card unless you choose another.'
     : 'You can choose this card when you pay.';
-}
-
-/** A retry after a lost response finds the card already removed. */
-function ignoreMissingCard(error) {
-  if (error.code !== 'WALLET_CARD_NOT_FOUND') throw error;
 }
 
 export function CardModal({ card, onClose }) {
@@ -28,7 +24,7 @@ export function CardModal({ card, onClose }) {
   });
 
   const removal = useSubmission(async () => {
-    await removeWalletCard(card.id).unwrap().catch(ignoreMissingCard);
+    await removeWalletCard(card.id).unwrap().catch(ignoreNotFoundError);
     onClose();
     showToast({ message: `${cardName} removed` });
   });
@@ -41,7 +37,7 @@ export function CardModal({ card, onClose }) {
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) removal.submit();
+    if (isConfirmed) await removal.submit();
   }
 
   return (
