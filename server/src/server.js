@@ -1,8 +1,9 @@
 import { buildApp } from './app.js';
 import { createDatabase } from './clients/database.js';
 import { createMailer } from './clients/mailer.js';
+import { assertMigrationsApplied } from './clients/migrations.js';
 import { createPaymentGateway } from './clients/paymentGateway.js';
-import { startWorker } from './jobs/worker.js';
+import { registerWorker } from './jobs/worker.js';
 
 const SYSTEM_CLOCK = { now: () => new Date() };
 
@@ -11,12 +12,10 @@ export async function startServer(config) {
   const db = createDatabase(config.DATABASE_URL, { poolSize: config.DATABASE_POOL_SIZE });
   const mailer = createMailer(config);
   const paymentGateway = createPaymentGateway(config);
-  // Fails at once if PostgreSQL is unreachable or the migrations have not been applied.
-  await db.query('SELECT FROM users LIMIT 0');
+  await assertMigrationsApplied(db);
 
   const app = await buildApp({ config, db, mailer, paymentGateway, clock: SYSTEM_CLOCK });
-  const worker = await startWorker(app.context);
-  app.addHook('preClose', () => worker.stop());
+  registerWorker(app);
   await app.listen({ host: config.HOST, port: config.PORT });
   return app;
 }

@@ -1,3 +1,5 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
@@ -23,4 +25,27 @@ export async function migrateDatabase(databaseUrl) {
     log: () => {},
   });
   return migrations.map((migration) => migration.name);
+}
+
+async function listAppliedMigrations(db) {
+  const { hasTable } = await db.queryRow(
+    "SELECT to_regclass('migrations') IS NOT NULL AS has_table",
+  );
+  const rows = hasTable ? await db.query('SELECT name FROM migrations') : [];
+  return rows.map((row) => row.name);
+}
+
+/** Throws if a migration is pending. Newer migrations are allowed, as during a rolling upgrade. */
+export async function assertMigrationsApplied(db) {
+  const appliedNames = await listAppliedMigrations(db);
+  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
+  const pendingNames = fileNames
+    .filter((fileName) => fileName.endsWith('.sql'))
+    .map((fileName) => path.basename(fileName, '.sql'))
+    .filter((name) => !appliedNames.includes(name));
+  if (pendingNames.length > 0) {
+    throw new Error(
+      `run "npm run db:migrate" to apply the pending migrations ${pendingNames.join(', ')}`,
+    );
+  }
 }

@@ -1,6 +1,7 @@
 import { MONEY_PATTERN } from '@bilberry/domain';
 import Ajv from 'ajv';
 import ajvFormats from 'ajv-formats';
+import { describeValue } from '../errors/describeValue.js';
 
 const SUPPORTED_YEAR = /^(19|2\d)\d\d-/;
 
@@ -39,15 +40,14 @@ const FORMATS = {
 const AJV_OPTIONS = { formats: FORMATS, useDefaults: true, removeAdditional: true, verbose: true };
 
 // Coercion would turn `done: null` in a JSON body into false. URL values are always strings.
-const jsonAjv = new Ajv({ ...AJV_OPTIONS, allowUnionTypes: true });
+// With 'empty', null in a field that has a default counts as omitted.
+const jsonAjv = new Ajv({ ...AJV_OPTIONS, allowUnionTypes: true, useDefaults: 'empty' });
 const urlAjv = new Ajv({ ...AJV_OPTIONS, coerceTypes: true });
 
 /** Fastify's validator compiler. */
 export function compileValidator({ schema, httpPart }) {
   return (httpPart === 'body' ? jsonAjv : urlAjv).compile(schema);
 }
-
-const MAX_RECEIVED_LENGTH = 100;
 
 /** Converts an Ajv error to the `details` of INVALID_REQUEST. */
 export function describeValidationError(ajvError, httpPart) {
@@ -57,6 +57,6 @@ export function describeValidationError(ajvError, httpPart) {
     return { parameter: [...path, params.missingProperty].join('.'), reason: 'is required' };
   }
   const requirement = keyword === 'format' ? FORMATS[params.format].requirement : message;
-  const received = JSON.stringify(data ?? null).slice(0, MAX_RECEIVED_LENGTH);
+  const received = describeValue(data);
   return { parameter: path.join('.') || httpPart, reason: `${requirement}, received ${received}` };
 }

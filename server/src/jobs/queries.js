@@ -30,3 +30,39 @@ export async function enqueueBulkJobs(db, jobs) {
     [JSON.stringify(specs)],
   );
 }
+
+/** Marks the worker `workerId` as running for as long as the pg `connection` stays open. */
+export async function acquireWorkerLock(connection, workerId) {
+  await connection.query('SELECT pg_advisory_lock_shared(hashtextextended($1, 0))', [workerId]);
+}
+
+/** Unlocks the jobs of each worker that no longer holds the lock of `acquireWorkerLock`. */
+export async function unlockOrphanedJobs(db) {
+  await db.query(
+    `SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
+     FROM graphile_worker.jobs
+     WHERE locked_by IS NOT NULL AND pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))`,
+  );
+}
+
+/** Deletes the jobs that have no attempts left and were last due before `dueBefore`. */
+export async function deleteFailedJobs(db, dueBefore) {
+  await db.query(
+    `SELECT FROM graphile_worker.complete_jobs(ARRAY(
+       SELECT id FROM graphile_worker.jobs WHERE attempts >= max_attempts AND run_at < $1))`,
+    [dueBefore],
+  );
+}
+
+export function countJobsByState(db, now) {
+  return db.queryRow(
+    `SELECT count(*) FILTER (WHERE locked_at IS NOT NULL) AS running,
+       count(*) FILTER (WHERE locked_at IS NULL AND attempts = 0 AND run_at > $1) AS scheduled,
+       count(*) FILTER (WHERE locked_at IS NULL AND attempts = 0 AND run_at <= $1) AS due,
+       count(*) FILTER (WHERE locked_at IS NULL AND attempts BETWEEN 1 AND max_attempts - 1)
+         AS retrying,
+       count(*) FILTER (WHERE locked_at IS NULL AND attempts >= max_attempts) AS failed
+     FROM graphile_worker.jobs`,
+    [now],
+  );
+}

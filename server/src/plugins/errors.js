@@ -1,5 +1,10 @@
+import { attemptAsync } from 'es-toolkit/util';
+import { isDatabaseUnavailable } from '../clients/databaseErrors.js';
 import { ApiError } from '../errors/ApiError.js';
+import { findUser } from '../features/users/queries.js';
 import { describeValidationError } from '../http/validation.js';
+
+const DATABASE_RETRY_AFTER_SECONDS = 2;
 
 function convertToApiError(error, request) {
   if (error instanceof ApiError) return error;
@@ -19,6 +24,10 @@ function convertToApiError(error, request) {
     const reason = `is malformed: ${error.message}`;
     return new ApiError('INVALID_REQUEST', { parameter: 'request', reason });
   }
+  if (isDatabaseUnavailable(error)) {
+    request.log.error({ err: error }, 'database unavailable');
+    return new ApiError('SERVICE_UNAVAILABLE', { retryAfterSeconds: DATABASE_RETRY_AFTER_SECONDS });
+  }
   request.log.error({ err: error }, 'request failed');
   return new ApiError('INTERNAL_ERROR', { requestId: request.id });
 }
@@ -30,15 +39,26 @@ export function sendError(error, request, reply) {
   // The caller with an API key is a programmer, who needs the parameter rather than reassurance.
   const isTechnical = request.apiKey && details?.parameter;
   reply.code(statusCode).type('application/json');
-  reply.send({
+  return reply.send({
     code,
     message: isTechnical ? `${details.parameter} ${details.reason}` : message,
     details,
   });
 }
 
-export function registerErrorHandlers(app) {
-  app.setErrorHandler(sendError);
+/** Returns true if the account of `request` was deleted after its session had been checked. */
+async function isUserDeleted(db, { userId }) {
+  if (!userId) return false;
+  const [lookupError, user] = await attemptAsync(() => findUser(db, userId));
+  return !lookupError && !user;
+}
+
+export function registerErrorHandlers(app, { db }) {
+  app.setErrorHandler(async (error, request, reply) => {
+    const isUnexpected = !error.statusCode && !isDatabaseUnavailable(error);
+    const isSignedOut = isUnexpected && (await isUserDeleted(db, request));
+    return sendError(isSignedOut ? new ApiError('UNAUTHENTICATED') : error, request, reply);
+  });
   app.setNotFoundHandler(async (request) => {
     throw new ApiError('ROUTE_NOT_FOUND', { method: request.method, url: request.url });
   });

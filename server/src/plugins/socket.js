@@ -7,11 +7,28 @@ import { authenticateSession } from '../features/auth/sessionService.js';
 const ADAPTER_POOL_SIZE = 3;
 
 /**
+ * The adapter does not release its LISTEN connection when PostgreSQL closes it. Without this, each
+ * database restart would take one connection from the pool for good.
+ */
+function createAdapterPool(databaseUrl) {
+  const pool = createPool(databaseUrl, ADAPTER_POOL_SIZE);
+  const acquiredConnections = new Set();
+  pool.on('acquire', (connection) => acquiredConnections.add(connection));
+  pool.on('release', (error, connection) => acquiredConnections.delete(connection));
+  pool.on('connect', (connection) => {
+    connection.once('end', () => {
+      if (acquiredConnections.has(connection)) connection.release(true);
+    });
+  });
+  return pool;
+}
+
+/**
  * Accepts sockets with a session token and returns `events`, which reaches them in every server
  * process. An event is a hint to refetch: delivery is not guaranteed.
  */
 export function registerSocket(app, { config, db, clock }) {
-  const pool = createPool(config.DATABASE_URL, ADAPTER_POOL_SIZE);
+  const pool = createAdapterPool(config.DATABASE_URL);
   const io = new Server(app.server, {
     transports: ['websocket'],
     serveClient: false,
@@ -49,6 +66,7 @@ export function registerSocket(app, { config, db, clock }) {
       if (userIds.length === 0) return;
       io.to(userIds.map((userId) => `user:${userId}`)).emit(eventName, payload);
     },
+    countSockets: () => io.of('/').sockets.size,
     disconnectSession: (sessionId) => io.in(`session:${sessionId}`).disconnectSockets(true),
     disconnectUser: (userId) => io.in(`user:${userId}`).disconnectSockets(true),
   };

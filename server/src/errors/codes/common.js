@@ -18,6 +18,7 @@ export const COMMON_ERRORS = {
     message: ({ keyStoreCode }) => `This API key acts only for storeCode ${keyStoreCode}.`,
   },
   ROUTE_NOT_FOUND: { statusCode: 404, message: 'We could not find what you asked for.' },
+  REQUEST_TIMEOUT: { statusCode: 408, message: 'That took too long to send. Try again.' },
   IDEMPOTENCY_CONFLICT: {
     statusCode: 409,
     message: 'That was already sent with different details.',
@@ -30,6 +31,14 @@ export const COMMON_ERRORS = {
     message: ({ retryAfterSeconds }) =>
       `Too many attempts. Try again in ${Math.ceil(retryAfterSeconds / 60)} min.`,
   },
+  HEADERS_TOO_LARGE: {
+    statusCode: 431,
+    message: 'The address or headers of that request are too long.',
+  },
   INTERNAL_ERROR: { statusCode: 500, message: 'Something went wrong on our side. Try again.' },
-  SERVICE_UNAVAILABLE: { statusCode: 503, message: 'Bilberry is busy. Try again in a moment.' },
+  SERVER_OVERLOADED: { statusCode: 503, message: 'Bilberry is busy. Try again in a moment.' },
+  SERVICE_UNAVAILABLE: {
+    statusCode: 503,
+    message: 'Bilberry is unavailable. Try again in a moment.',
+  },
 };

@@ -1,5 +1,5 @@
-import { ApiError } from '../../errors/ApiError.js';
 import { BOOLEAN, defineObject, STRING } from '../../http/schemas.js';
+import { NO_LOAD_SHEDDING } from '../../plugins/loadShedding.js';
 
 const APP_CONFIG = defineObject({
   currency: STRING,
@@ -8,18 +8,13 @@ const APP_CONFIG = defineObject({
 
 export function registerSystemRoutes(app, { db, config }) {
   app.get('/health', {
-    config: { access: 'public', rateLimit: false },
+    config: { access: 'public', rateLimit: false, ...NO_LOAD_SHEDDING },
     schema: {
       summary: 'Check that the database answers',
       response: { 200: defineObject({ status: STRING }) },
     },
-    handler: async (request) => {
-      try {
-        await db.query('SELECT 1');
-      } catch (error) {
-        request.log.error({ err: error }, 'health check query failed');
-        throw new ApiError('SERVICE_UNAVAILABLE');
-      }
+    handler: async () => {
+      await db.query('SELECT 1');
       return { status: 'ok' };
     },
   });
