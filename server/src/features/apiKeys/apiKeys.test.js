@@ -54,3 +54,11 @@ test('a store key cannot call a chain-wide admin route', async () => {
 
   assert.equal(response.statusCode, 403);
 });
+
+test('refuses a store for a role whose routes ignore it', async () => {
+  const { storeCode } = await createStore(server);
+
+  await assert.rejects(server.createKeyClient('ordering', storeCode), {
+    message: 'store requires role admin or pos, received ordering',
+  });
+});

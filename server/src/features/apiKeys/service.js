@@ -4,6 +4,7 @@ import { findStoreByCode } from '../stores/queries.js';
 import { findActiveApiKey, insertApiKey } from './queries.js';
 
 export const API_KEY_ROLES = ['admin', 'pos', 'ordering', 'metrics'];
+const STORE_KEY_ROLES = ['admin', 'pos'];
 
 /** Creates an API key and returns `{ id, key }`. Only the digest of `key` is stored. */
 export async function createApiKey(db, { role, name, storeCode }) {
@@ -14,6 +15,9 @@ export async function createApiKey(db, { role, name, storeCode }) {
 
   let store;
   if (storeCode !== undefined) {
+    if (!STORE_KEY_ROLES.includes(role)) {
+      throw new Error(`store requires role ${STORE_KEY_ROLES.join(' or ')}, received ${role}`);
+    }
     store = await findStoreByCode(db, storeCode);
     if (!store) throw new Error(`store must be an existing storeCode, received "${storeCode}"`);
   }
