@@ -16,6 +16,13 @@ export async function exportListsData(db, userId) {
   };
 }
 
+/** Raises the version of every list that shows the user's name. `context.db` is a transaction. */
+export async function publishDisplayNameChange(context, userId) {
+  for (const { id: listId } of await lockUserLists(context.db, userId)) {
+    await publishListUpdate(context, listId);
+  }
+}
+
 /** Deletes the user's own lists. On other lists their items stay, and the foreign keys become NULL. */
 export async function deleteListsData(context, userId) {
   for (const { id: listId, ownerId } of await lockUserLists(context.db, userId)) {

@@ -95,6 +95,18 @@ test('describes a member without the email address', async () => {
   });
 });
 
+test('returns a changed display name to a member who polls', async () => {
+  const { list, owner, editor } = await createSharedList(server);
+  await editor.patch('/me', { displayName: 'Marco Rossi' });
+
+  const response = await owner.post(`/lists/${list.id}/sync`, {
+    version: list.version,
+    changes: [],
+  });
+
+  assert.equal(response.json().members[1].displayName, 'Marco Rossi');
+});
+
 test('passes ownership to the editor who joined first', async () => {
   const { list, owner, editor } = await createSharedList(server);
   await addMember(owner, list, await createUser(server));
