@@ -26,13 +26,18 @@ export async function blockApi(page, stack) {
   return () => page.unroute(urlPattern);
 }
 
-/** Completes the open sign-in screen as a new user, with the code from the mailbox. */
-export async function signUp(page, stack, { email, displayName }) {
+/** Completes the open sign-in screen with the code from the mailbox. */
+export async function signIn(page, stack, email) {
   await page.getByLabel('Email', { exact: true }).fill(email);
   await pressButton(page, 'Send my code');
   const codeField = page.getByLabel('8-digit code');
   await codeField.waitFor();
   await codeField.fill(await readVerificationCode(stack.urls.mailbox, email));
+}
+
+/** Completes the open sign-in screen as a new user. */
+export async function signUp(page, stack, { email, displayName }) {
+  await signIn(page, stack, email);
   await page.getByLabel('Your name').fill(displayName);
   await pressButton(page, 'Start shopping');
 }

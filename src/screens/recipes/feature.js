@@ -1,5 +1,6 @@
 import { availableIngredientsSlice } from './availableIngredientsSlice';
 import { CookbookDetail } from './CookbookDetail';
+import { interruptedDraftSlice } from './interruptedDraftSlice';
 import { LibraryEffects } from './LibraryEffects';
 import { offlineLibrarySlice } from './offlineLibrarySlice';
 import { RecipeDetail } from './RecipeDetail';
@@ -31,6 +32,10 @@ export const recipesFeature = {
       signInPrompt: SIGN_IN_PROMPTS.tastePreferences,
     },
   ],
-  persistedSlices: [{ slice: availableIngredientsSlice }, { slice: offlineLibrarySlice }],
+  persistedSlices: [
+    { slice: availableIngredientsSlice },
+    { slice: interruptedDraftSlice },
+    { slice: offlineLibrarySlice },
+  ],
   Effects: LibraryEffects,
 };

@@ -17,6 +17,7 @@ import { IngredientFields } from './IngredientFields';
 import { PhotoField } from './PhotoField';
 import { StepFields } from './StepFields';
 import { useStyles } from './styles';
+import { useDraftRecovery } from './useDraftRecovery';
 import { useRecipeActions } from './useRecipeActions';
 
 const TITLE_RULES = { validate: validateTitle, maxLength: limitLength(RECIPE_LIMITS.titleLength) };
@@ -26,6 +27,7 @@ export function RecipeForm({ recipe }) {
   const styles = useStyles();
   const form = useForm({ defaultValues: createDraft(recipe) });
   const { saving, deletion, confirmDeletion } = useRecipeActions(recipe, form);
+  useDraftRecovery(recipe?.id, form);
 
   const footer = (
     <ButtonRow>
