@@ -3,6 +3,7 @@ import { getVisibleText, pressButton, signUp, updateDevice } from './support/act
 import { decodeBarcode } from './support/barcodes.js';
 import { expect, test as baseTest } from './support/fixtures.js';
 import { addItem, createList, getItem, joinList } from './support/lists.js';
+import { getCentre, swipeLeft } from './support/touch.js';
 
 const test = baseTest.extend({
   /** Opens a new shopper's list with `items`, and returns `{ page, shopper, list }`. */
@@ -19,16 +20,6 @@ const test = baseTest.extend({
 async function readItemTexts(shopper, list) {
   const { items } = await shopper.get(`/lists/${list.id}`);
   return items.map((item) => item.text);
-}
-
-async function swipeLeft(page, locator) {
-  const { y } = await locator.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const sendTouch = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await sendTouch('touchStart', [{ x: 280, y: y + 20 }]);
-  for (let x = 260; x >= 40; x -= 20) await sendTouch('touchMove', [{ x, y: y + 20 }]);
-  await sendTouch('touchEnd', []);
 }
 
 test('Barcode add', async ({ openList }) => {
@@ -112,7 +103,8 @@ test('The add field keeps its text and focus through an addition and a sync', as
 
 test('Undo restores an item that a swipe deleted', async ({ openList }) => {
   const { page, shopper, list } = await openList([{ text: 'Milk' }]);
-  await swipeLeft(page, getItem(page, 'Milk'));
+  const { y } = await getCentre(getItem(page, 'Milk'));
+  await swipeLeft(page, { x: 280, y });
   await expect.poll(() => readItemTexts(shopper, list)).toEqual([]);
 
   await pressButton(page, 'Undo');

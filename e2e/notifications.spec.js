@@ -1,11 +1,8 @@
 import { getVisibleText, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  addListItem,
-  publishDaytimeStore,
-  publishTaggedOffer,
-  shareNewList,
-} from './support/notifications.js';
+import { addItems, createSharedList } from './support/lists.js';
+import { publishTaggedOffer } from './support/notifications.js';
+import { publishStore } from './support/stores.js';
 
 // The server gathers changes for up to 20 seconds before it sends them.
 const DELIVERY = { timeout: 45_000 };
@@ -15,7 +12,7 @@ test('A matching offer notifies only the shopper who opted in', async ({
   createShopper,
   openApp,
 }) => {
-  const store = await publishDaytimeStore(admin);
+  const store = await publishStore(admin);
   const shopper = await createShopper({ tastePrefs: ['smoky'] });
   const otherShopper = await createShopper({ tastePrefs: ['smoky'], favouriteStoreId: store.id });
   const page = await openApp({ shopper, path: `/stores/${store.id}` });
@@ -38,10 +35,12 @@ test('Twenty list edits make one notification, for the other member', async ({
 }) => {
   const editor = await createShopper({ displayName: 'Marco' });
   const member = await createShopper();
-  const list = await shareNewList({ owner: editor, member });
+  const list = await createSharedList({ owner: editor, member });
   const page = await openApp({ shopper: member, path: '/notifications' });
 
-  for (let index = 0; index < 20; index += 1) await addListItem(editor, list, `Item ${index}`);
+  for (let index = 0; index < 20; index += 1) {
+    await addItems(editor, list, [{ text: `Item ${index}` }]);
+  }
   await page.getByRole('button', { name: 'Marco made changes. 20 left to buy.' }).click(DELIVERY);
 
   await expect(page.getByRole('heading', { name: 'Weekly shop' })).toBeVisible();

@@ -1,7 +1,7 @@
 import { json as readJson } from 'node:stream/consumers';
 import { getVisibleText, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import { shareNewList } from './support/notifications.js';
+import { createSharedList } from './support/lists.js';
 
 test('A shopper downloads their data', async ({ createShopper, openApp }) => {
   const shopper = await createShopper({ displayName: 'Niamh' });
@@ -19,8 +19,8 @@ test('A list that is handed over survives the deletion of the account', async ({
   openApp,
 }) => {
   const [owner, member] = [await createShopper(), await createShopper()];
-  await shareNewList({ owner, member, name: 'Weekly shop' });
-  await shareNewList({ owner, member, name: 'Party' });
+  await createSharedList({ owner, member, name: 'Weekly shop' });
+  await createSharedList({ owner, member, name: 'Party' });
   const page = await openApp({ shopper: owner, path: '/profile' });
 
   await pressButton(page, 'Delete my account');

@@ -1,12 +1,7 @@
 import { getVisibleText, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  addWalletCard,
-  chargePayQr,
-  confirmBiometrics,
-  getPayQr,
-  sendReceipt,
-} from './support/wallet.js';
+import { recordPurchase } from './support/loyalty.js';
+import { addWalletCard, chargePayQr, confirmBiometrics, getPayQr } from './support/wallet.js';
 
 test('Pay QR lifecycle', async ({ openApp, createShopper }) => {
   const shopper = await createShopper();
@@ -18,7 +13,10 @@ test('Pay QR lifecycle', async ({ openApp, createShopper }) => {
   await confirmBiometrics(page);
   await expect(getPayQr(page)).toBeVisible();
 
-  await page.clock.fastForward(120_000);
+  await page.clock.fastForward(60_000);
+  await expect(getPayQr(page)).toBeVisible();
+
+  await page.clock.fastForward(60_000);
   await expect(getVisibleText(page, 'This code has expired')).toBeVisible();
   await expect(getPayQr(page)).toBeHidden();
 });
@@ -38,9 +36,9 @@ test('A shopper adds a card, pays, and sees the points and the receipt', async (
   await expect(getVisibleText(page, 'Paid')).toBeVisible();
   await expect(getVisibleText(page, '€42.80')).toBeVisible();
 
-  await sendReceipt(pos, payment);
+  await recordPurchase(pos, payment);
   await pressButton(page, /You earned 42 points/);
-  await expect(getVisibleText(page, 'Groceries')).toBeVisible();
+  await expect(getVisibleText(page, 'Party hamper')).toBeVisible();
 });
 
 test('A shopper whose card is declined pays with another', async ({

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-function addItems(shopper, list, items) {
+/** Each of `items` has a `text` and any other fields of a change. */
+export function addItems(shopper, list, items) {
   const changes = items.map((item) => ({
     id: randomUUID(),
     isNew: true,
@@ -13,7 +14,6 @@ function addItems(shopper, list, items) {
   return shopper.post(`/lists/${list.id}/sync`, { version: 0, changes });
 }
 
-/** Each of `items` has a `text` and any other fields of a change. */
 export async function createList(owner, { name = 'Weekly shop', items = [] } = {}) {
   return addItems(owner, await owner.post('/lists', { id: randomUUID(), name }), items);
 }

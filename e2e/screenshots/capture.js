@@ -1,11 +1,7 @@
-import { mkdir } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
-import sharp from 'sharp';
 import { expect } from '../support/fixtures.js';
+import { writeSheet } from './sheet.js';
 
-const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
-const GAP = 12;
 const LAYOUT_DELAY_MS = 350;
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
@@ -43,27 +39,27 @@ async function findAccessibilityViolations(page) {
   );
 }
 
+/** Returns a PNG of `page` once its content has loaded and its transitions have ended. */
+export async function takeScreenshot(page) {
+  await page.getByRole('heading').first().waitFor();
+  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  return page.screenshot();
+}
+
 /**
  * Writes screenshots/`name`.png with the page in both themes at both widths, side by side, and
  * fails the test on an unlabelled control or low contrast.
  */
 export async function captureScreen(page, name) {
-  const width = VARIANTS.reduce((sum, { viewport }) => sum + viewport.width + GAP, -GAP);
-  const layers = [];
-  let left = width + GAP;
+  const screenshots = [];
   for (const { colorScheme, viewport } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
-    left -= viewport.width + GAP;
-    layers.push({ input: await page.screenshot(), left, top: 0 });
+    screenshots.unshift(await takeScreenshot(page));
     if (viewport === PHONE) {
       expect.soft(await findAccessibilityViolations(page), `${name}, ${colorScheme}`).toEqual([]);
     }
   }
-
-  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  await sharp({ create: { width, height: PHONE.height, channels: 3, background: '#8890B0' } })
-    .composite(layers)
-    .toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
+  await writeSheet(name, screenshots);
 }

@@ -1,31 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { blockApi, pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
-import { getCentre, tapAt } from '../support/touch.js';
+import { openFreshPicks, openHotspot } from '../support/flyers.js';
+import { publishStore } from '../support/stores.js';
 import { captureScreen } from './capture.js';
 
 const LONG_NAME = 'Any two hand-finished West Cork farmhouse cheeses or chutneys from the counter';
 
-function publishRemoteStore(admin) {
-  return admin.put(`/admin/stores/${randomUUID()}`, {
-    name: 'Bilberry Reykjavík Harbour and Old Fish Market',
-    address: '1 Harbour Road',
-    city: 'Reykjavík',
-    lat: 64.15,
-    lng: -21.94,
-    timezone: 'Atlantic/Reykjavik',
-  });
-}
-
 test('flyer viewer', async ({ openApp, anna }) => {
   const page = await openApp({ shopper: anna });
-  await pressButton(page, /^Fresh picks flyer/);
-  const hotspot = page.getByRole('button', { name: /^Avocado/ });
-  await hotspot.waitFor();
+  await openFreshPicks(page);
   await captureScreen(page, 'flyer');
 
-  await tapAt(page, await getCentre(hotspot));
-  await page.getByRole('dialog').waitFor();
+  await openHotspot(page, 'Avocado');
   await captureScreen(page, 'flyer-promotion');
 
   await pressButton(page, 'Close');
@@ -53,7 +40,9 @@ test('ended flyer', async ({ openApp }) => {
 });
 
 test('offers', async ({ openApp, admin }) => {
-  const store = await publishRemoteStore(admin);
+  const store = await publishStore(admin, {
+    name: 'Bilberry Reykjavík Harbour and Old Fish Market',
+  });
   await admin.put(`/admin/promotions/${randomUUID()}`, {
     label: LONG_NAME,
     price: '1249.00',

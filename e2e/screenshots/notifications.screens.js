@@ -1,16 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { blockApi, pressButton, updateDevice } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
-import {
-  addListItem,
-  publishDaytimeStore,
-  publishTaggedOffer,
-  shareNewList,
-} from '../support/notifications.js';
+import { addItems, createSharedList } from '../support/lists.js';
+import { publishTaggedOffer } from '../support/notifications.js';
+import { publishStore } from '../support/stores.js';
 import { captureScreen } from './capture.js';
 
 test('inbox', async ({ admin, createShopper, openApp, stack }) => {
-  const store = await publishDaytimeStore(admin);
+  const store = await publishStore(admin);
   const shopper = await createShopper({ tastePrefs: ['smoky'] });
   const page = await openApp({ shopper, path: `/stores/${store.id}` });
   await pressButton(page, 'Set as favourite store');
@@ -20,7 +17,7 @@ test('inbox', async ({ admin, createShopper, openApp, stack }) => {
   await pressButton(page, 'Turn on');
   await pressButton(page, 'Back');
   const owner = await createShopper({ displayName: 'Marco' });
-  await addListItem(owner, await shareNewList({ owner, member: shopper }), 'Milk');
+  await addItems(owner, await createSharedList({ owner, member: shopper }), [{ text: 'Milk' }]);
   await publishTaggedOffer(admin, store, 'smoky');
   await admin.post('/admin/announcements', {
     id: randomUUID(),

@@ -1,12 +1,7 @@
 import { blockApi, getVisibleText, pressButton, updateDevice } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
-import {
-  addWalletCard,
-  chargePayQr,
-  confirmBiometrics,
-  getPayQr,
-  sendReceipt,
-} from '../support/wallet.js';
+import { recordPurchase } from '../support/loyalty.js';
+import { addWalletCard, chargePayQr, confirmBiometrics, getPayQr } from '../support/wallet.js';
 import { captureScreen } from './capture.js';
 
 async function captureWithText(page, text, name) {
@@ -48,7 +43,7 @@ test('paying', async ({ openApp, createShopper, pos }) => {
 
   await pressButton(page, /Bilberry Card ending 4444/);
   await confirmBiometrics(page);
-  await sendReceipt(pos, await chargePayQr(page, pos));
+  await recordPurchase(pos, await chargePayQr(page, pos));
   await captureWithText(page, 'You earned 42 points', 'pay-paid');
 
   await pressButton(page, 'Done');

@@ -3,6 +3,7 @@ import { createApiClient } from '@bilberry/dev/apiClient.js';
 import { signInShopper } from '@bilberry/dev/shoppers.js';
 import { buildStoredState } from '@bilberry/dev/storedState.js';
 import { test as baseTest, expect } from '@playwright/test';
+import { blockApi } from './actions.js';
 
 export { expect };
 
@@ -36,22 +37,27 @@ export const test = baseTest.extend({
     const contexts = [];
     const pageErrors = [];
 
-    await provide(async ({ path = '/', shopper, deviceState, isFirstLaunch } = {}) => {
-      const storedState = buildStoredState({ ...shopper, isFirstLaunch });
-      const localStorage = Object.entries(storedState).map(([name, value]) => ({ name, value }));
-      const context = await browser.newContext({
-        baseURL: stack.urls.preview,
-        storageState: { cookies: [], origins: [{ origin: stack.urls.preview, localStorage }] },
-      });
-      contexts.push(context);
-      const previewSettings = { apiUrl: stack.urls.api, deviceState };
-      await context.addInitScript((globals) => Object.assign(window, globals), { previewSettings });
+    await provide(
+      async ({ path = '/', shopper, deviceState, isFirstLaunch, isApiBlocked } = {}) => {
+        const storedState = buildStoredState({ ...shopper, isFirstLaunch });
+        const localStorage = Object.entries(storedState).map(([name, value]) => ({ name, value }));
+        const context = await browser.newContext({
+          baseURL: stack.urls.preview,
+          storageState: { cookies: [], origins: [{ origin: stack.urls.preview, localStorage }] },
+        });
+        contexts.push(context);
+        const previewSettings = { apiUrl: stack.urls.api, deviceState };
+        await context.addInitScript((globals) => Object.assign(window, globals), {
+          previewSettings,
+        });
 
-      const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error.message));
-      await page.goto(path);
-      return page;
-    });
+        const page = await context.newPage();
+        page.on('pageerror', (error) => pageErrors.push(error.message));
+        if (isApiBlocked) await blockApi(page, stack);
+        await page.goto(path);
+        return page;
+      },
+    );
 
     await Promise.all(contexts.map((context) => context.close()));
     expect(pageErrors).toEqual([]);

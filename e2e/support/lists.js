@@ -1,4 +1,12 @@
-export { createList, joinList } from '@bilberry/dev/seed/lists.js';
+import { addItems, createList, joinList } from '@bilberry/dev/seed/lists.js';
+
+export { addItems, createList, joinList };
+
+export async function createSharedList({ owner, member, ...fields }) {
+  const list = await createList(owner, fields);
+  await joinList(owner, list, member);
+  return list;
+}
 
 /** Types `text` into the open list's field and submits it. */
 export async function addItem(page, text) {

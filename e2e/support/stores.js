@@ -1,6 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-/** Publishes a store that, unless `fields` differ, is in Reykjavík (always UTC) and never closes. */
+/** Returns a time zone where it is now about noon on the UTC date. */
+function getNoonTimeZone() {
+  // The sign in these zone names is the opposite of the UTC offset.
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
+/**
+ * Publishes a store that, unless `fields` differ, is far from the demo chain and never closes. Its
+ * local time is noon, so its date cannot change during a test and notifications are not deferred.
+ */
 export function publishStore(admin, fields) {
   return admin.put(`/admin/stores/${randomUUID()}`, {
     name: 'Bilberry Harbour',
@@ -8,7 +18,7 @@ export function publishStore(admin, fields) {
     city: 'Reykjavík',
     lat: 64.15,
     lng: -21.94,
-    timezone: 'Atlantic/Reykjavik',
+    timezone: getNoonTimeZone(),
     openingHours: [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
       weekday,
       opens: '00:00',

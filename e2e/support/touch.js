@@ -16,8 +16,8 @@ export async function dragFingers(page, paths) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-export function swipeLeft(page) {
-  return dragFingers(page, [{ from: { x: 340, y: 400 }, to: { x: 40, y: 400 } }]);
+export function swipeLeft(page, from = { x: 340, y: 400 }) {
+  return dragFingers(page, [{ from, to: { x: 40, y: from.y } }]);
 }
 
 /** Moves two fingers on either side of `centre` from `fromDistance` to `toDistance` apart. */

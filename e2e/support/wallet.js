@@ -24,16 +24,3 @@ export async function chargePayQr(page, pos, { storeCode = 'DUB01', amount = '42
   const request = { paymentId: randomUUID(), storeCode, payToken, amount };
   return { ...request, ...(await pos.post('/pos/payments', request)) };
 }
-
-/** Sends the receipt of a payment from `chargePayQr`, which earns its points. */
-export function sendReceipt(pos, { paymentId, storeCode, cardNumber, amount }) {
-  return pos.post('/pos/purchases', {
-    receiptId: randomUUID(),
-    paymentId,
-    storeCode,
-    cardNumber,
-    amount,
-    at: new Date(),
-    lines: [{ desc: 'Groceries', total: amount }],
-  });
-}
