@@ -34,7 +34,7 @@ export function Home({ navigation }) {
   return (
     <Screen
       title={formatGreeting(user)}
-      subtitle={favourite.store?.name ?? 'Your shop, from list to checkout'}
+      subtitle={favourite.store?.name ?? 'From list to checkout'}
       requests={queries}
       onRefresh={refetchQueries}
     >

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Badge, Card, Icon, IconTile, Text } from '../../../components';
-import { formatCount } from '../../../utils/formatting';
 import { formatListSummary } from '../formatting';
 import { ItemImage } from '../ItemImage';
 import { selectIsSyncBlocked } from '../store/selectors';
@@ -44,16 +43,14 @@ export function ListCard({ list, onPress }) {
               </Text>
             )}
           </View>
-          <View>
-            <Badge
-              tone={openItems.length === 0 ? 'success' : 'primary'}
-              label={
-                doneCount > 0
-                  ? `${doneCount} of ${list.items.length} done`
-                  : formatCount(list.items.length, 'item')
-              }
-            />
-          </View>
+          {doneCount > 0 && (
+            <View>
+              <Badge
+                tone={openItems.length === 0 ? 'success' : 'primary'}
+                label={`${doneCount} of ${list.items.length} done`}
+              />
+            </View>
+          )}
         </View>
       )}
       {isUnsynced && <Badge tone="warning" icon="cloud-upload-outline" label="Waiting to sync" />}

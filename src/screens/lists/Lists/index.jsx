@@ -32,7 +32,9 @@ export function Lists({ navigation }) {
             variant="outlined"
             onPress={() => navigation.navigate('JoinList')}
           />
-          <Button label="New list" icon="add" onPress={() => setIsCreating(true)} />
+          {lists?.length !== 0 && (
+            <Button label="New list" icon="add" onPress={() => setIsCreating(true)} />
+          )}
         </ButtonRow>
       }
     >

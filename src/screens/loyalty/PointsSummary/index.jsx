@@ -20,7 +20,7 @@ function GuestSummary() {
           Earn points on every shop
         </Text>
         <Text variant="caption" color="onBrand">
-          Your loyalty card is free, and ready at once.
+          Get your free loyalty card.
         </Text>
       </View>
       <Button variant="onBrand" label="Sign in" onPress={() => navigation.navigate('SignIn')} />

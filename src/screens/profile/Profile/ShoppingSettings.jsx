@@ -34,7 +34,7 @@ export function ShoppingSettings({ user }) {
       <SettingsRow
         icon="card-outline"
         title="I already have a card"
-        hint="Bring its points into the app"
+        hint="Link your plastic card and its points"
         onPress={() => navigation.navigate('LinkCard')}
       />
     </Card>

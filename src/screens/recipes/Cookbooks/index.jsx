@@ -33,7 +33,7 @@ export function Cookbooks() {
           <EmptyState
             icon="book-outline"
             title="Create your first cookbook"
-            hint="Recipes you save open even without a connection."
+            hint="Keep your favourite recipes together, and open them even without a signal."
             action={creation}
           />
         }
