@@ -9,7 +9,6 @@ const FIXED_COLORS = {
   unreadBadge: '#BE2A38',
   barcode: '#000000',
   barcodeBackground: '#FFFFFF',
-  scrim: 'rgba(10, 13, 32, 0.6)',
   transparent: 'transparent',
 };
 
@@ -25,6 +24,7 @@ export const LIGHT_COLORS = {
   surface: '#FFFFFF',
   outlineVariant: '#E2E7F6',
   outline: '#848DB5',
+  scrim: 'rgba(10, 13, 32, 0.6)',
   success: '#0F7443',
   successContainer: '#E5F6EC',
   warning: '#8F5300',
@@ -46,6 +46,7 @@ export const DARK_COLORS = {
   surface: '#191E35',
   outlineVariant: '#2B3355',
   outline: '#6A74A3',
+  scrim: 'rgba(2, 3, 10, 0.78)',
   success: '#4FD897',
   successContainer: '#13301F',
   warning: '#F5B445',

@@ -13,7 +13,7 @@ export function EmptyState({ icon, tone, title, hint, action, children }) {
       <Text role="heading" variant="title" isCentered>
         {title}
       </Text>
-      <Text color="onSurfaceVariant" isCentered>
+      <Text color="onSurfaceVariant" isCentered style={styles.hint}>
         {hint}
       </Text>
       {action && <Button style={styles.action} {...action} />}

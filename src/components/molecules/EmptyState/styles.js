@@ -9,5 +9,6 @@ export const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  hint: { maxWidth: 290 },
   action: { minWidth: 180, marginTop: spacing.xs, paddingHorizontal: spacing.xl },
 }));

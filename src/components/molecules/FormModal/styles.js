@@ -22,7 +22,7 @@ export const useStyles = createStyles(({ colors, radii, spacing }) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
 }));
