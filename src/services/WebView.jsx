@@ -39,7 +39,7 @@ export function WebView({ ref, url, label, onLoad, onError, onHistoryChange, onE
   return (
     <NativeWebView
       ref={nativeRef}
-      aria-label={label}
+      accessibilityLabel={label}
       source={{ uri: url }}
       incognito
       allowsBackForwardNavigationGestures

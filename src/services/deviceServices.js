@@ -13,7 +13,7 @@ import { imagePicker } from './imagePicker';
 import { createLinks } from './links';
 import { location } from './location';
 import { MapView } from './MapView';
-import { createNetwork } from './network';
+import { network } from './network';
 import { createPushService } from './push';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -41,7 +41,7 @@ export function createDeviceServices(apiUrl) {
     links: createLinks(apiUrl),
     location,
     MapView,
-    network: createNetwork(apiUrl),
+    network,
     push: createPushService({ http, secureStorage, storage: AsyncStorage }),
     secureStorage,
     sharing,

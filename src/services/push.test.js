@@ -16,6 +16,7 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setBadgeCountAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -122,6 +123,17 @@ test("reports Android's status before the first prompt as undetermined", async (
   Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
 
   expect(await createService().push.getPermission()).toEqual({ status: 'undetermined' });
+});
+
+test('creates the channels before the prompt, which Android otherwise skips', async () => {
+  let channelCount;
+  Notifications.requestPermissionsAsync.mockImplementation(async () => {
+    channelCount = Notifications.setNotificationChannelAsync.mock.calls.length;
+  });
+
+  await createService().push.requestPermission();
+
+  expect(channelCount).toBe(5);
 });
 
 test('registers no background task where the system restricts them', async () => {

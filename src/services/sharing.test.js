@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import { sharing } from './sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -23,4 +24,10 @@ test('deleteSharedFiles removes a shared file', async () => {
   sharing.deleteSharedFiles();
 
   expect(file.exists).toBe(false);
+});
+
+test('shareText resolves when the user closes the sheet', async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+
+  await expect(sharing.shareText('Join my list')).resolves.toEqual({ action: 'dismissedAction' });
 });
