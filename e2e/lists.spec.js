@@ -25,7 +25,7 @@ async function readItemTexts(shopper, list) {
 test('Barcode add', async ({ openList }) => {
   const { page } = await openList();
   await pressButton(page, 'Scan a barcode');
-  await pressButton(page, 'Allow camera');
+  await pressButton(page, 'Continue');
   await page.getByTestId('camera').waitFor();
 
   await updateDevice(page, { scannedBarcode: '0050000463916' });

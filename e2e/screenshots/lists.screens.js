@@ -78,7 +78,7 @@ test('scanner', async ({ openApp, createShopper }) => {
   await pressButton(page, 'Scan a barcode');
   await captureScreen(page, 'lists-scanner-permission');
 
-  await pressButton(page, 'Allow camera');
+  await pressButton(page, 'Continue');
   await pressButton(page, 'Avocado');
   await captureScreen(page, 'lists-scanner');
 

@@ -9,23 +9,24 @@ import { useIsScreenActive } from './useIsScreenActive';
 export function usePermission(service) {
   const { links } = useServices();
   const isScreenActive = useIsScreenActive();
-  const [status, setStatus] = useState(null);
+  const [permission, setPermission] = useState(null);
 
   useEffect(() => {
-    if (isScreenActive) service.getPermission().then((response) => setStatus(response.status));
+    if (isScreenActive) service.getPermission().then(setPermission);
   }, [service, isScreenActive]);
 
   /** Shows the system prompt and returns true if the permission is granted. */
   async function requestPermission() {
     const response = await service.requestPermission();
-    setStatus(response.status);
+    setPermission(response);
     return response.status === 'granted';
   }
 
   return {
-    isLoading: status === null,
-    isGranted: status === 'granted',
-    isDenied: status === 'denied',
+    isLoading: permission === null,
+    isGranted: permission?.status === 'granted',
+    isDenied: permission?.status === 'denied',
+    canAskAgain: Boolean(permission?.canAskAgain),
     requestPermission,
     openSettings: links.openSettings,
   };

@@ -1,29 +1,23 @@
+import { Button } from '../../atoms/Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';
 
 /**
  * Explains a `permission` from `usePermission` before the system prompt. After a denial it shows
- * `deniedHint` and links to the settings.
+ * `deniedHint` and links to the settings. Android still prompts after a first denial and after
+ * "Only this time" has expired, so the request is offered while `permission.canAskAgain`.
  */
-export function PermissionPrompt({
-  permission,
-  icon,
-  title,
-  hint,
-  deniedHint,
-  requestLabel,
-  children,
-}) {
-  const action = permission.isDenied
-    ? { label: 'Open settings', onPress: permission.openSettings }
-    : { label: requestLabel, onPress: permission.requestPermission };
+export function PermissionPrompt({ permission, icon, title, hint, deniedHint, requestLabel }) {
+  const { isDenied, canAskAgain, requestPermission, openSettings } = permission;
+  const requestAction = { label: requestLabel, onPress: requestPermission };
+  const settingsAction = { label: 'Open settings', onPress: openSettings };
   return (
     <EmptyState
       icon={icon}
       title={title}
-      hint={permission.isDenied ? deniedHint : hint}
-      action={action}
+      hint={isDenied ? deniedHint : hint}
+      action={isDenied && !canAskAgain ? settingsAction : requestAction}
     >
-      {children}
+      {isDenied && canAskAgain && <Button variant="plain" {...settingsAction} />}
     </EmptyState>
   );
 }

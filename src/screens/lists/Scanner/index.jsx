@@ -54,7 +54,7 @@ export function Scanner({ navigation, route }) {
             title="Scan with your camera"
             hint="Point it at a barcode and the product goes on your list. No picture is kept."
             deniedHint="Bilberry is not allowed to use the camera. Allow it in settings, or type the barcode in."
-            requestLabel="Allow camera"
+            requestLabel="Continue"
           />
         </ScrollView>
       )}
