@@ -15,6 +15,7 @@ export { RemoteImage } from './atoms/RemoteImage/RemoteImage';
 export { SegmentedControl } from './atoms/SegmentedControl/SegmentedControl';
 export { Skeleton } from './atoms/Skeleton/Skeleton';
 export { Stepper } from './atoms/Stepper/Stepper';
+export { TabList } from './atoms/TabList/TabList';
 export { Text } from './atoms/Text/Text';
 export { TextField } from './atoms/TextField/TextField';
 export { Toggle } from './atoms/Toggle/Toggle';

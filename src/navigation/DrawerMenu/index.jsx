@@ -1,4 +1,5 @@
 import { DrawerContentScrollView, useDrawerStatus } from '@react-navigation/drawer';
+import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { BrandGradient, Divider, Icon, Logo, Text, Touchable } from '../../components';
@@ -52,39 +53,43 @@ export function DrawerMenu({ navigation }) {
   }
 
   return (
-    <DrawerContentScrollView aria-hidden={isClosed} contentContainerStyle={styles.content}>
-      <BrandGradient style={styles.banner}>
-        <Logo size={52} />
-        <View style={styles.texts}>
-          <Text variant="title" color="onBrand">
-            Bilberry
-          </Text>
-          <Text color="onBrand" numberOfLines={2}>
-            {user ? user.displayName || user.email : 'Browsing as a guest'}
-          </Text>
-        </View>
-      </BrandGradient>
-      {MENU_ITEMS.filter(({ feature }) => !feature || features[feature]).map(
-        ({ routeName, label, icon }) => (
+    <View aria-hidden={isClosed} collapsable={false} style={styles.menu}>
+      {/* The open menu replaces the gradient header behind the status bar. */}
+      {!isClosed && <StatusBar style="auto" />}
+      <DrawerContentScrollView contentContainerStyle={styles.content}>
+        <BrandGradient style={styles.banner}>
+          <Logo size={52} />
+          <View style={styles.texts}>
+            <Text variant="title" color="onBrand">
+              Bilberry
+            </Text>
+            <Text color="onBrand" numberOfLines={2}>
+              {user ? user.displayName || user.email : 'Browsing as a guest'}
+            </Text>
+          </View>
+        </BrandGradient>
+        {MENU_ITEMS.filter(({ feature }) => !feature || features[feature]).map(
+          ({ routeName, label, icon }) => (
+            <MenuItem
+              key={routeName}
+              label={label}
+              icon={icon}
+              onPress={() => openRoute(routeName)}
+            />
+          ),
+        )}
+        <Divider />
+        {user ? (
+          <MenuItem label="Sign out" icon="log-out-outline" color="error" onPress={handleSignOut} />
+        ) : (
           <MenuItem
-            key={routeName}
-            label={label}
-            icon={icon}
-            onPress={() => openRoute(routeName)}
+            label="Sign in or join"
+            icon="log-in-outline"
+            color="primary"
+            onPress={() => openRoute('SignIn')}
           />
-        ),
-      )}
-      <Divider />
-      {user ? (
-        <MenuItem label="Sign out" icon="log-out-outline" color="error" onPress={handleSignOut} />
-      ) : (
-        <MenuItem
-          label="Sign in or join"
-          icon="log-in-outline"
-          color="primary"
-          onPress={() => openRoute('SignIn')}
-        />
-      )}
-    </DrawerContentScrollView>
+        )}
+      </DrawerContentScrollView>
+    </View>
   );
 }

@@ -1,6 +1,7 @@
 import { createStyles } from '../../theme';
 
 export const useStyles = createStyles(({ radii, sizes, spacing }) => ({
+  menu: { flex: 1 },
   content: { gap: spacing.xs },
   banner: {
     flexDirection: 'row',

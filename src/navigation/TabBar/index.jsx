@@ -1,13 +1,19 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '../../components';
+import { Icon, TabList, Text, Touchable } from '../../components';
 import { TAB_ROUTES } from '../routes';
 import { useStyles } from './styles';
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <View
+      onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      <TabList style={styles.tabs}>
         {TAB_ROUTES.map(({ name, icon }, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'primary' : 'onSurfaceVariant';
@@ -27,7 +33,7 @@ export function TabBar({ state, navigation, insets }) {
             </Touchable>
           );
         })}
-      </View>
+      </TabList>
     </View>
   );
 }

@@ -1,9 +1,18 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../theme';
+import { useStyles } from './styles';
 
-const START = { x: 0, y: 0 };
-const END = { x: 1, y: 1 };
+const DIRECTION = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
-export function BrandGradient(props) {
-  return <LinearGradient colors={useTheme().brandGradient} start={START} end={END} {...props} />;
+/** A View with the gradient as its background. LinearGradient itself ignores `aria-*` on iOS. */
+export function BrandGradient({ style, children, ...props }) {
+  const styles = useStyles();
+  const { brandGradient } = useTheme();
+  return (
+    <View style={[styles.container, style]} {...props}>
+      <LinearGradient colors={brandGradient} style={StyleSheet.absoluteFill} {...DIRECTION} />
+      {children}
+    </View>
+  );
 }

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Icon } from '../Icon/Icon';
+import { TabList } from '../TabList/TabList';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './styles';
@@ -8,7 +8,7 @@ import { useStyles } from './styles';
 export function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.control}>
+    <TabList style={styles.control}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'primary' : 'onSurfaceVariant';
@@ -28,6 +28,6 @@ export function SegmentedControl({ options, value, onChange }) {
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }

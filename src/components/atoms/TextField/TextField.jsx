@@ -1,12 +1,15 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useTheme } from '../../../theme';
+import { useAnnouncement } from '../../../utils/hooks/useAnnouncement';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { useStyles } from './styles';
+import { useAutoFocus } from './useAutoFocus';
 
 /** A TextInput with `label` above and `errorMessage` below. Without `label`, pass `aria-label`. */
 export function TextField({
+  ref,
   label,
   icon,
   errorMessage,
@@ -14,6 +17,7 @@ export function TextField({
   trailing,
   style,
   inputStyle,
+  autoFocus,
   onFocus,
   onBlur,
   ...props
@@ -21,6 +25,10 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef(null);
+  const hasNativeAutoFocus = useAutoFocus(inputRef, autoFocus);
+  useImperativeHandle(ref, () => inputRef.current, []);
+  useAnnouncement(errorMessage);
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -38,7 +46,9 @@ export function TextField({
       <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {icon && <Icon name={icon} color="onSurfaceVariant" style={styles.icon} />}
         <TextInput
+          ref={inputRef}
           aria-label={label}
+          autoFocus={hasNativeAutoFocus}
           placeholderTextColor={colors.onSurfaceVariant}
           onFocus={handleFocus}
           onBlur={handleBlur}
@@ -48,7 +58,7 @@ export function TextField({
         {trailing}
       </View>
       {Boolean(errorMessage) && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
+        <Text role="alert" variant="caption" color="error">
           {errorMessage}
         </Text>
       )}

@@ -23,7 +23,13 @@ export function ConfirmDialog({
 
   return (
     <View style={styles.backdrop}>
-      <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={() => onAnswer(false)}
+        style={styles.dialog}
+      >
         <View style={[styles.stripe, isDestructive && styles.destructiveStripe]} />
         <ScrollView contentContainerStyle={styles.content}>
           <IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} shape="disc" />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,21 +10,24 @@ import { RequestBanner } from '../RequestBanner/RequestBanner';
 import { useStyles } from './styles';
 
 /**
- * A centred modal that is open while mounted. Mount one at a time, and unmount it before
- * navigating: it is a native modal, so it covers any screen that opens later.
+ * A centred modal that is open while mounted. Mount one at a time, since iOS presents only one.
+ * It hides while its screen is not focused, or it would cover the screen that a link opens.
  */
 export function FormModal({ title, onClose, requests = [], footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { dialog, setModalCount } = use(DialogContext);
+  const isFocused = useIsFocused();
 
   useEffect(() => {
+    if (!isFocused) return undefined;
     setModalCount((count) => count + 1);
     return () => setModalCount((count) => count - 1);
-  }, [setModalCount]);
+  }, [setModalCount, isFocused]);
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -32,7 +36,11 @@ export function FormModal({ title, onClose, requests = [], footer, children }) {
     >
       <DialogLayer dialog={dialog}>
         <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-          <View style={[styles.panel, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+          <View
+            onAccessibilityEscape={onClose}
+            collapsable={false}
+            style={[styles.panel, { marginTop: insets.top, marginBottom: insets.bottom }]}
+          >
             <View style={styles.header}>
               <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
                 {title}

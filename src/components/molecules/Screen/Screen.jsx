@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState } from 'react';
 import { View } from 'react-native';
 import {
@@ -37,6 +38,7 @@ export function Screen({
   const { leadingButton, trailingButton, hasTabBar } = use(ScreenContext);
   const insets = useSafeAreaInsets();
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -69,7 +71,7 @@ export function Screen({
       )}
       {footer ? (
         <KeyboardStickyView
-          offset={{ opened: bottomInset }}
+          offset={{ opened: bottomInset + tabBarHeight }}
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >
           <View

@@ -56,7 +56,7 @@ export function FlyerPage({ page, label, viewport, onOpenPromotion, ...zoomProps
         ))
       ) : (
         <ActivityIndicator
-          aria-label="Loading"
+          accessibilityLabel="Loading"
           size="large"
           color={colors.primary}
           style={StyleSheet.absoluteFill}

@@ -1,5 +1,4 @@
 import { getSavingMinorUnits, toDecimalString } from '@bilberry/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Badge, Button, FormModal, RemoteImage, Text } from '../../../components';
 import { useMoneyFormatter } from '../../../utils/config';
@@ -17,7 +16,6 @@ export function PromotionModal({ promotion, today, onClose }) {
   const styles = useStyles();
   const formatMoney = useMoneyFormatter();
   const addToList = useAddToList();
-  const isFocused = useIsFocused();
   const saving = getSavingMinorUnits(promotion);
   const productDescription = describeProduct(promotion);
 
@@ -26,8 +24,6 @@ export function PromotionModal({ promotion, today, onClose }) {
     addToList(promotion);
   }
 
-  // A native modal would cover a screen that opens above this one, such as the tutorial.
-  if (!isFocused) return null;
   return (
     <FormModal
       title="On offer"

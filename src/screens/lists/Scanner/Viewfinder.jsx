@@ -48,7 +48,7 @@ export function Viewfinder({ hint, isPaused, onBarcode }) {
           style={styles.camera}
         />
       )}
-      <Text color="onBrand" isCentered aria-live="polite" style={styles.hint}>
+      <Text color="onBrand" isCentered style={styles.hint}>
         {hint}
       </Text>
       <View style={styles.frame}>

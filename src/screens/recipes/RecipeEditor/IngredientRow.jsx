@@ -2,6 +2,7 @@ import { RECIPE_LIMITS } from '@bilberry/domain';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import { IconButton, Text, TextField } from '../../../components';
+import { useAnnouncement } from '../../../utils/hooks/useAnnouncement';
 import { limitLength, validateIngredientName, validateQuantity } from './draft';
 import { useStyles } from './styles';
 
@@ -43,6 +44,7 @@ export function IngredientRow({ index, isRemovable, onRemove, onLinesEntered }) 
     },
   });
   const error = quantity.fieldState.error ?? unit.fieldState.error ?? name.fieldState.error;
+  useAnnouncement(error?.message);
 
   return (
     <>
@@ -53,6 +55,7 @@ export function IngredientRow({ index, isRemovable, onRemove, onLinesEntered }) 
             aria-label={`Quantity of ${label}`}
             keyboardType="numbers-and-punctuation"
             returnKeyType="next"
+            submitBehavior="submit"
             onSubmitEditing={() => setFocus(`${path}.unit`)}
             style={styles.amountColumn}
             inputStyle={styles.cellInput}
@@ -62,6 +65,7 @@ export function IngredientRow({ index, isRemovable, onRemove, onLinesEntered }) 
             aria-label={`Unit of ${label}`}
             autoCorrect={false}
             returnKeyType="next"
+            submitBehavior="submit"
             onSubmitEditing={() => setFocus(`${path}.name`)}
             style={styles.amountColumn}
             inputStyle={styles.cellInput}
@@ -88,7 +92,7 @@ export function IngredientRow({ index, isRemovable, onRemove, onLinesEntered }) 
         />
       </View>
       {error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
+        <Text role="alert" variant="caption" color="error">
           {error.message}
         </Text>
       )}
