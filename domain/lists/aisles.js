@@ -1,4 +1,5 @@
-import { groupBy, sortBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { normalizeText } from '../text.js';
 
 const OTHER_CATEGORY = 'Other';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { createProductFinder } from '../recipes/matching.js';
 
 /** `createProductFinder` with cached results, since a list asks about every item after each edit. */

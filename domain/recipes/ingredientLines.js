@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit/string';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { parseIngredient } from 'parse-ingredient';
 import { splitTerms } from './foodTerms.js';
 import { RECIPE_LIMITS } from './limits.js';

@@ -1,4 +1,5 @@
-import { sortBy, uniq } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { addCalendarDays, getStoreDateTime, getStoreInstant, getWeekday } from './storeTime.js';
 
 const STATUS_LOOKAHEAD_DAYS = 7;
