@@ -39,7 +39,7 @@ async function startDevelopment() {
 
   const phoneApiUrl = `http://${publicHost}:${ports.api}`;
   const bundlers = [
-    startPhoneBundler({ port: ports.metro, publicHost, apiUrl: phoneApiUrl }),
+    await startPhoneBundler({ port: ports.metro, publicHost, apiUrl: phoneApiUrl }),
     startPreviewBundler({ port: ports.preview, apiUrl: stack.urls.api }),
   ];
   closeWithGrace({ delay: 5000 }, async ({ err }) => {

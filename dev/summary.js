@@ -8,6 +8,7 @@ ${await QRCode.toString(expoUrl, { type: 'terminal', small: true })}
 Bilberry is running. Press Ctrl-C to stop.
 
   Phone            ${expoUrl} (scan the code with Expo Go for SDK 57)
+                   An iPhone needs \`npx expo login\` first: see docs/phone-builds.md.
   Browser preview  ${urls.preview}
   API              ${urls.api} (from a phone: ${phoneApiUrl})
   API reference    ${urls.api}/docs
