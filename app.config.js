@@ -1,5 +1,7 @@
+const { withAndroidManifest } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
+// docs/phone-builds.md describes these settings. Expo also reads them from a .env file.
 const {
   API_URL = 'http://localhost:3000',
   APP_ID = 'com.bilberry.app',
@@ -7,9 +9,32 @@ const {
   APP_STORE_URL,
   GOOGLE_MAPS_ANDROID_KEY,
   GOOGLE_MAPS_IOS_KEY,
+  NODE_ENV,
 } = process.env;
 
-const apiUrl = new URL(API_URL);
+/** Expo sets NODE_ENV to production for a release, in which both platforms block plain http. */
+function parseApiUrl() {
+  const protocols = NODE_ENV === 'production' ? ['https:'] : ['https:', 'http:'];
+  const url = URL.canParse(API_URL) && new URL(API_URL);
+  if (url && protocols.includes(url.protocol) && url.href === `${url.origin}/`) return url;
+  throw new Error(
+    `API_URL must be an origin such as https://api.example.com, and https in a release, received ${process.env.API_URL}`,
+  );
+}
+
+/** Fails the generation of the Android project, whose map would crash without a key. */
+function withMapsKeyCheck(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    if (GOOGLE_MAPS_ANDROID_KEY) return manifestConfig;
+    throw new Error('GOOGLE_MAPS_ANDROID_KEY is required for an Android build');
+  });
+}
+
+if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER)) {
+  throw new Error(`BUILD_NUMBER must be an integer from 1 to 999999999, received ${BUILD_NUMBER}`);
+}
+
+const apiUrl = parseApiUrl();
 const hasVerifiedLinks = apiUrl.protocol === 'https:';
 
 const CAMERA_PERMISSION =
@@ -47,7 +72,11 @@ module.exports = {
     versionCode: Number(BUILD_NUMBER),
     playStoreUrl: `https://play.google.com/store/apps/details?id=${APP_ID}`,
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './src/assets/adaptive-icon.png', backgroundColor: '#FFFFFF' },
+    adaptiveIcon: {
+      foregroundImage: './src/assets/adaptive-icon.png',
+      monochromeImage: './src/assets/monochrome-icon.png',
+      backgroundColor: '#FFFFFF',
+    },
     intentFilters: hasVerifiedLinks ? [INVITE_INTENT_FILTER] : [],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -57,6 +86,7 @@ module.exports = {
     ],
   },
   plugins: [
+    withMapsKeyCheck,
     'expo-background-task',
     [
       'expo-camera',
@@ -82,7 +112,8 @@ module.exports = {
           'Bilberry uses your location to find the stores nearest to you.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The App Store rejects a build without this text, because the library links Core Motion.
+        motionUsagePermission: 'Bilberry does not use your motion or fitness activity.',
       },
     ],
     ['expo-notifications', { icon: './src/assets/notification-icon.png', color: '#4B50D6' }],
