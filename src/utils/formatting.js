@@ -1,8 +1,13 @@
 // Constructing an Intl formatter is slow on Hermes, so each one is created once.
 const NUMBER_FORMAT = new Intl.NumberFormat();
 
+const HAS_24_HOUR_CLOCK = new Intl.DateTimeFormat(undefined, { hour: 'numeric' })
+  .format(new Date(2000, 0, 1, 13))
+  .includes('13');
+
 const DATE_STYLES = {
-  time: { hour: 'numeric', minute: '2-digit' },
+  // "08:00" or "8:00 am".
+  time: { hour: HAS_24_HOUR_CLOCK ? '2-digit' : 'numeric', minute: '2-digit' },
   weekday: { weekday: 'long' },
   dayMonth: { day: 'numeric', month: 'short' },
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },

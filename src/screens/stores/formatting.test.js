@@ -22,7 +22,7 @@ test.each([
   ['12:00', ['10:00-21:00'], 'Open · closes 21:00', 'success'],
   ['20:45', ['10:00-21:00'], 'Open · closes 21:00', 'warning'],
   ['12:00', ['10:00-24:00'], 'Open · closes midnight', 'success'],
-  ['21:00', ['10:00-21:00'], 'Closed · opens tomorrow 10:00', 'error'],
+  ['21:00', ['08:00-21:00'], 'Closed · opens tomorrow 08:00', 'error'],
   ['12:00', [], 'Closed today', 'error'],
 ])(
   'describeOpeningStatus at %s with hours %j is "%s" in the %s tone',
