@@ -5,6 +5,7 @@ import { captureScreen } from './capture.js';
 // The screens that load one resource, each with an id that does not exist.
 const DETAIL_PATHS = {
   store: `/stores/${randomUUID()}`,
+  flyer: `/flyers/${randomUUID()}`,
   list: `/lists/${randomUUID()}`,
   recipe: `/recipes/${randomUUID()}`,
   cookbook: `/cookbooks/${randomUUID()}`,

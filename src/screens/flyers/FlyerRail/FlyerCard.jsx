@@ -4,11 +4,14 @@ import { useMoneyFormatter } from '../../../utils/config';
 import { formatValidity } from '../formatting';
 import { PriceTag } from '../PriceTag';
 import { useStyles } from './styles';
+import { useFlyerPrefetch } from './useFlyerPrefetch';
 
-export function FlyerCard({ flyer, today, onPress }) {
+export function FlyerCard({ flyer, storeId, today, onPress }) {
   const styles = useStyles();
   const formatMoney = useMoneyFormatter();
   const validity = formatValidity(flyer, today);
+  useFlyerPrefetch({ flyerId: flyer.id, storeId });
+
   return (
     <Card
       isFlush

@@ -31,7 +31,12 @@ export function FlyerRail({ store }) {
           style={styles.rail}
           contentContainerStyle={styles.cards}
           renderItem={({ item }) => (
-            <FlyerCard flyer={item} today={today} onPress={() => openFlyer(item.id)} />
+            <FlyerCard
+              flyer={item}
+              storeId={store?.id}
+              today={today}
+              onPress={() => openFlyer(item.id)}
+            />
           )}
         />
       ) : (

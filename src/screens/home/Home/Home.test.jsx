@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { failWithStatus, renderApp, TEST_USER } from '../../../testing';
+import { failWithStatus, pressButton, renderApp, TEST_USER } from '../../../testing';
 import { OFFER_ROUTES } from '../../flyers/testing';
 
 const USER_WITH_STORE = { ...TEST_USER, favouriteStoreId: 'store-1' };
@@ -30,6 +30,16 @@ test('shows the chain-wide flyers when the favourite store is withdrawn', async 
   });
 
   expect(await screen.findByText('Fresh picks')).toBeVisible();
+});
+
+test('opens a flyer for the first time without a connection', async () => {
+  const { restartApp } = await renderApp({ routes: OFFER_ROUTES });
+  await screen.findByText('Fresh picks');
+  await restartApp({ isOnline: false });
+
+  await pressButton(/^Fresh picks flyer/);
+
+  expect(await screen.findByText(/^Page 1 of 2/)).toBeVisible();
 });
 
 test('hides the shortcut of a feature that the server lacks', async () => {
