@@ -90,7 +90,7 @@ test('shows the progress to the next reward on Home', async () => {
 
   await renderApp({ routes: { ...LOYALTY_ROUTES, 'GET /rewards': { items: rewards } } });
 
-  expect(await screen.findByText('260 more for: Coffee maker')).toBeVisible();
+  expect(await screen.findByText('Coffee maker · 260 points to go')).toBeVisible();
 });
 
 test('shows an incomplete card number beside its field', async () => {

@@ -1,8 +1,8 @@
 import { countMissingPoints, findNextReward } from '@bilberry/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ProgressBar, Text, Touchable } from '../../../components';
-import { formatNumber } from '../../../utils/formatting';
 import { useRewards } from '../../rewards/api';
+import { formatPoints } from '../formatting';
 import { useStyles } from './styles';
 
 function describeProgress(rewards, pointsBalance) {
@@ -11,7 +11,7 @@ function describeProgress(rewards, pointsBalance) {
   const missingPoints = countMissingPoints(nextReward, pointsBalance);
   return {
     fraction: pointsBalance / nextReward.pointsCost,
-    label: `${formatNumber(missingPoints)} more for: ${nextReward.name}`,
+    label: `${nextReward.name} · ${formatPoints(missingPoints)} to go`,
   };
 }
 

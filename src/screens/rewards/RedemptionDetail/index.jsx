@@ -8,9 +8,10 @@ import { useCancelRedemptionMutation } from '../api';
 import { MissingItemFallback } from '../MissingItemFallback';
 import { RedemptionCard } from '../RedemptionCard';
 import { isCollectable } from '../redemptionStatus';
+import { RedemptionOutcome } from './RedemptionOutcome';
 import { useRedemption } from './useRedemption';
 
-export function RedemptionDetail({ navigation, route }) {
+export function RedemptionDetail({ route }) {
   const { redemptionId } = route.params;
   const now = useNow();
   const requestConfirmation = useConfirmation();
@@ -56,13 +57,7 @@ export function RedemptionDetail({ navigation, route }) {
           />
         </>
       )}
-      {isLoaded && !hasCode && (
-        <Button
-          variant="outlined"
-          label="See all rewards"
-          onPress={() => navigation.popTo('Rewards')}
-        />
-      )}
+      {isLoaded && !hasCode && <RedemptionOutcome status={redemption.status} />}
     </Screen>
   );
 }
