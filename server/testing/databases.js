@@ -68,9 +68,15 @@ export async function prepareDatabase(databaseName) {
 }
 
 export function dropDatabase(databaseName) {
-  return runMaintenance((runQuery) =>
-    runQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`),
-  );
+  return runMaintenance(async (runQuery) => {
+    // WITH (FORCE) fails during an autovacuum, whose process an ordinary role may not terminate.
+    await runQuery(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = $1 AND usename = current_user`,
+      [databaseName],
+    );
+    await runQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
+  });
 }
 
 /** Returns a digest that changes with any migration. */
