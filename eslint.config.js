@@ -18,10 +18,14 @@ const IMPORT_ZONES = [
   },
   {
     target: './server/src/features/*/*[qQ]ueries.js',
-    from: ['./server/src/features/*/*[sS]ervice.js', './server/src/features/*/*[rR]outes.js'],
+    from: [
+      './server/src/features/*/jobs.js',
+      './server/src/features/*/*[sS]ervice.js',
+      './server/src/features/*/*[rR]outes.js',
+    ],
   },
   {
-    target: './server/src/features/*/*[sS]ervice.js',
+    target: ['./server/src/features/*/*[sS]ervice.js', './server/src/features/*/jobs.js'],
     from: './server/src/features/*/*[rR]outes.js',
   },
   { target: './server/src/features/!(account)/*', from: './server/src/features/account/*' },
@@ -57,6 +61,14 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
+    },
+  },
+  {
+    // The zones do not apply to an import by workspace name.
+    files: ['index.js', '{domain,server,src}/**/*.{js,jsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['@bilberry/*', '!@bilberry/domain'] }],
     },
   },
   {
