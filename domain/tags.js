@@ -28,6 +28,12 @@ export function addImpliedTags(tags) {
   return tags.includes('vegan') ? [...new Set([...tags, 'vegetarian', 'dairy-free'])] : tags;
 }
 
+/** Returns false if `tags` mark meat or fish and `tastePrefs` are vegetarian or vegan. */
+export function fitsDiet(tags, tastePrefs) {
+  const isMeatOrFish = tags.includes('meat') || tags.includes('fish');
+  return !isMeatOrFish || !addImpliedTags(tastePrefs).includes('vegetarian');
+}
+
 /** Returns `tags` in their stored form, such as 'gluten-free', without duplicates. */
 export function normalizeTags(tags) {
   return [...new Set(tags.map((tag) => splitWords(tag).join('-')).filter(Boolean))];

@@ -1,4 +1,9 @@
-import { createProductFinder, getDiscountPercent } from '@bilberry/domain';
+import {
+  addImpliedTags,
+  createProductFinder,
+  fitsDiet,
+  getDiscountPercent,
+} from '@bilberry/domain';
 import { orderBy, uniq } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 
@@ -11,7 +16,7 @@ export function createOfferMatcher(currentPromotions) {
   const createFinder = (isMatch) =>
     memoize((key) => currentPromotions.filter((promotion) => isMatch(promotion, key)));
   const findById = createFinder(({ id, productId }, key) => id === key || productId === key);
-  const findByTag = createFinder(({ tags }, tag) => tags.includes(tag));
+  const findByTag = createFinder(({ tags }, tag) => addImpliedTags(tags).includes(tag));
   const findByText = memoize(
     createProductFinder(currentPromotions, ({ productName, label }) => productName ?? label),
   );
@@ -26,7 +31,9 @@ export function createOfferMatcher(currentPromotions) {
     const sentIds = new Set(sentPromotionIds);
     const isUnsent = (promotion) => !sentIds.has(promotion.id);
     const listMatches = openItems.flatMap(matchItem).filter(isUnsent);
-    const tasteMatches = tastePrefs.flatMap(findByTag).filter(isUnsent);
+    const tasteMatches = tastePrefs
+      .flatMap(findByTag)
+      .filter((promotion) => isUnsent(promotion) && fitsDiet(promotion.tags, tastePrefs));
     return {
       promotions: uniq([...listMatches, ...orderBy(tasteMatches, [getDiscount], ['desc'])]),
       hasListMatch: listMatches.length > 0,
