@@ -1,6 +1,6 @@
 export const VERIFICATION_CODE_LENGTH = 8;
 export const VERIFICATION_CODE_TTL_MINUTES = 10;
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 export const MAX_DISPLAY_NAME_LENGTH = 60;
 
 // Excludes whitespace, commas and brackets, with which one string could name several recipients.

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as fc from 'fast-check';
+import fc from 'fast-check';
 import { getShoppingName, parseIngredientLine, parseQuantity } from './ingredientLines.js';
 
 const QUANTITIES = { '1/2': 0.5, '½': 0.5, '0,5': 0.5, '1 1/2': 1.5, '2-1/2': 2.5, '1,000': 1000 };

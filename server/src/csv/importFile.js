@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { acquireLock } from '../clients/database.js';
+import { runInTransaction } from '../clients/transactions.js';
 import { readHeader } from './header.js';
 import { importBatch } from './importBatch.js';
 import { assertLineLimits, MAX_ERROR_COUNT } from './limits.js';
@@ -38,23 +39,24 @@ export async function importFile(context, { filePath, format, query }) {
   const ignoredColumns = header.cells.filter((cell, index) => cell && !header.fields[index]);
   if (ignoredColumns.length > 0) report.ignoredColumns = ignoredColumns;
 
-  async function importBatches(db) {
+  async function importBatches(transactionContext) {
+    const { db } = transactionContext;
     // Two files that list the same keys in a different order would deadlock.
     await acquireLock(db, format.url);
     await disablePlanCache(db);
     await createKeyTable(db);
     // The stream reads the next batch while PostgreSQL stores the current one.
     for await (const records of Readable.from(readBatches(filePath, header))) {
-      const errors = await importBatch({ ...context, db }, { records, parseRow, format, query });
+      const errors = await importBatch(transactionContext, { records, parseRow, format, query });
       report.importedCount += records.length - errors.length;
       report.rejectedCount += errors.length;
       report.errors.push(...errors.slice(0, MAX_ERROR_COUNT - report.errors.length));
     }
-    await format.finishImport?.({ ...context, db });
+    await format.finishImport?.(transactionContext);
     if (query.dryRun) throw new DryRunRollback();
   }
 
-  await context.db.runTransaction(importBatches).catch((error) => {
+  await runInTransaction(context, importBatches).catch((error) => {
     if (!(error instanceof DryRunRollback)) throw error;
   });
   return report;

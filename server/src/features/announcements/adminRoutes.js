@@ -1,19 +1,16 @@
-import { createPageLoader } from '../../http/pagination.js';
+import { registerRecordRoutes } from '../../http/recordRoutes.js';
 import {
   allowNull,
   BOOLEAN,
-  CURSOR,
-  defineCollection,
   defineNonBlankText,
   defineObject,
   EXTERNAL_CODE,
   INSTANT,
   INTEGER,
-  NO_CONTENT,
 } from '../../http/schemas.js';
-import { STORE_CODES } from '../promotions/schemas.js';
-import { listAnnouncements } from './queries.js';
-import { getAnnouncement, publishAnnouncement, withdrawAnnouncement } from './service.js';
+import { STORE_CODES } from '../stores/schemas.js';
+import { findAnnouncement, listAnnouncements } from './queries.js';
+import { publishAnnouncement, withdrawAnnouncement } from './service.js';
 
 const ANNOUNCEMENT_PARAMS = defineObject({ id: EXTERNAL_CODE });
 
@@ -30,16 +27,11 @@ const ANNOUNCEMENT = defineObject({
   isWithdrawn: BOOLEAN,
 });
 
-const loadPage = createPageLoader({
-  pageSize: 100,
-  keySchemas: { createdAt: INSTANT, id: EXTERNAL_CODE },
-});
-
 export function registerAnnouncementAdminRoutes(app, context) {
-  const config = { access: 'admin' };
+  const { db } = context;
 
   app.post('/admin/announcements', {
-    config,
+    config: { access: 'admin' },
     schema: {
       summary: 'Send an announcement to the users who have store news turned on',
       body: ANNOUNCEMENT_INPUT,
@@ -51,37 +43,19 @@ export function registerAnnouncementAdminRoutes(app, context) {
     },
   });
 
-  app.get('/admin/announcements', {
-    config,
-    schema: {
-      summary: 'List the announcements, newest first',
-      querystring: defineObject({}, { cursor: CURSOR }),
-      response: { 200: defineCollection(ANNOUNCEMENT) },
+  registerRecordRoutes(app, {
+    url: '/admin/announcements',
+    params: ANNOUNCEMENT_PARAMS,
+    record: ANNOUNCEMENT,
+    notFoundCode: 'ANNOUNCEMENT_NOT_FOUND',
+    summaries: {
+      list: 'List the announcements, newest first',
+      read: 'Read an announcement and the progress of its delivery',
+      withdraw: 'Withdraw an announcement and remove it from the inboxes',
     },
-    handler: (request) =>
-      loadPage(request.query.cursor, (range) => listAnnouncements(context.db, range)),
-  });
-
-  app.get('/admin/announcements/:id', {
-    config,
-    schema: {
-      summary: 'Read an announcement and the progress of its delivery',
-      params: ANNOUNCEMENT_PARAMS,
-      response: { 200: ANNOUNCEMENT },
-    },
-    handler: (request) => getAnnouncement(context, request.params.id),
-  });
-
-  app.delete('/admin/announcements/:id', {
-    config,
-    schema: {
-      summary: 'Withdraw an announcement and remove it from the inboxes',
-      params: ANNOUNCEMENT_PARAMS,
-      response: { 204: NO_CONTENT },
-    },
-    handler: async (request, reply) => {
-      await withdrawAnnouncement(context, request.params.id);
-      return reply.code(204).send();
-    },
+    listRecords: (range) => listAnnouncements(db, range),
+    findRecord: (id) => findAnnouncement(db, id),
+    withdrawRecord: (id) => withdrawAnnouncement(context, id),
+    keySchemas: { createdAt: INSTANT, id: EXTERNAL_CODE },
   });
 }

@@ -66,7 +66,7 @@ test('names an unknown store code', async () => {
 
   assert.equal(
     response.json().message,
-    'storeCodes must contain only codes of published stores, received NOPE',
+    'storeCodes must have only codes of published stores, received "NOPE"',
   );
 });
 

@@ -1,7 +1,7 @@
 import { sendInBatches, sendStoreNewsBatch } from '../notifications/broadcastService.js';
 import { deleteNotificationsByKey } from '../notifications/queries.js';
 import { emitInboxChanged } from '../notifications/service.js';
-import { findStoreIdsByCode } from '../promotions/adminQueries.js';
+import { findStoreIdsByCode } from '../stores/queries.js';
 import {
   findAnnouncement,
   increaseRecipientCount,

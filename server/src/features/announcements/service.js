@@ -1,23 +1,14 @@
 import { uniq } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
-import { ApiError } from '../../errors/ApiError.js';
+import { IdempotencyConflictError } from '../../errors/IdempotencyConflictError.js';
 import { enqueueJob } from '../../jobs/queries.js';
-import { findStoreIdsByCode } from '../promotions/adminQueries.js';
+import { findStoreIdsByCode } from '../stores/queries.js';
+import { resolveStoreIds } from '../stores/validation.js';
 import { findAnnouncement, insertAnnouncement, markAnnouncementWithdrawn } from './queries.js';
 
 async function assertStoresExist(db, storeCodes) {
-  const storeIdsByCode = await findStoreIdsByCode(db, storeCodes);
-  const unknownCode = storeCodes.find((storeCode) => !storeIdsByCode.has(storeCode));
-  if (!unknownCode) return;
-  const reason = `must contain only codes of published stores, received ${unknownCode}`;
-  throw new ApiError('INVALID_REQUEST', { parameter: 'storeCodes', reason });
-}
-
-export async function getAnnouncement({ db }, id) {
-  const announcement = await findAnnouncement(db, id);
-  if (!announcement) throw new ApiError('ANNOUNCEMENT_NOT_FOUND', { id });
-  return announcement;
+  resolveStoreIds(storeCodes, await findStoreIdsByCode(db, storeCodes));
 }
 
 /** Stores an announcement once per `id` and enqueues it. Returns `{ announcement, isReplay }`. */
@@ -39,18 +30,18 @@ export function publishAnnouncement({ db, clock }, { id, title, body, storeCodes
 
     const storedAnnouncement = await findAnnouncement(transaction, id);
     if (!isEqual(pick(storedAnnouncement, Object.keys(content)), content)) {
-      throw new ApiError('IDEMPOTENCY_CONFLICT', { id });
+      throw new IdempotencyConflictError('id', id);
     }
     return { announcement: storedAnnouncement, isReplay: true };
   });
 }
 
-/** Stops the delivery of the announcement and enqueues its removal from the inboxes. */
+/** Stops the delivery and enqueues the removal from the inboxes. Returns the row, if any. */
 export function withdrawAnnouncement({ db, clock }, id) {
   return db.runTransaction(async (transaction) => {
     const announcement = await markAnnouncementWithdrawn(transaction, id);
-    if (!announcement) throw new ApiError('ANNOUNCEMENT_NOT_FOUND', { id });
     const job = { name: 'recallAnnouncement', payload: { id }, runAt: clock.now() };
-    await enqueueJob(transaction, job);
+    if (announcement) await enqueueJob(transaction, job);
+    return announcement;
   });
 }

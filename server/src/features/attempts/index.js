@@ -1,7 +1,7 @@
-import { deleteExpiredAttempts } from './queries.js';
+import { purgeAttempts } from './jobs.js';
 
 export const attemptsFeature = {
   routes: [],
-  jobs: { purgeAttempts: ({ db, clock }) => deleteExpiredAttempts(db, clock.now()) },
+  jobs: { purgeAttempts },
   schedules: { purgeAttempts: '5 * * * *' },
 };

@@ -6,6 +6,7 @@ import {
   VERIFICATION_CODE_TTL_MINUTES,
 } from '@bilberry/domain';
 import { addMinutes } from 'date-fns/addMinutes';
+import { runInTransaction } from '../../clients/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { generateDigits, hashWithSecret } from '../../security/tokens.js';
 import { assertAttemptAllowed, recordAttempt } from '../attempts/service.js';
@@ -25,7 +26,7 @@ function hashVerificationCode(config, challengeId, verificationCode) {
 
 /** Emails a verification code that is valid only with the returned `challengeId`. */
 export async function createChallenge(context, { email: typedEmail, ipAddress }) {
-  const { db, config, clock } = context;
+  const { config, clock } = context;
   if (!isValidEmail(typedEmail)) {
     throw new ApiError('INVALID_EMAIL', {
       parameter: 'email',
@@ -36,12 +37,12 @@ export async function createChallenge(context, { email: typedEmail, ipAddress })
   const challengeId = randomUUID();
   const verificationCode = generateDigits(VERIFICATION_CODE_LENGTH);
 
-  await db.runTransaction(async (transaction) => {
-    const transactionContext = { ...context, db: transaction };
+  await runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
     const limits = getRequestLimits(config, { email, ipAddress });
     await assertAttemptAllowed(transactionContext, limits);
     await recordAttempt(transactionContext, limits);
-    await insertChallenge(transaction, {
+    await insertChallenge(db, {
       id: challengeId,
       email,
       codeHash: hashVerificationCode(config, challengeId, verificationCode),
@@ -55,11 +56,11 @@ export async function createChallenge(context, { email: typedEmail, ipAddress })
 
 /** Exchanges the `verificationCode` of `challengeId` for `{ token, user }`. */
 export async function verifyChallenge(context, { challengeId, verificationCode, ipAddress }) {
-  const { db, config, clock } = context;
+  const { config, clock } = context;
 
-  const session = await db.runTransaction(async (transaction) => {
-    const transactionContext = { ...context, db: transaction };
-    const challenge = await lockUnexpiredChallenge(transaction, {
+  const session = await runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
+    const challenge = await lockUnexpiredChallenge(db, {
       id: challengeId,
       now: clock.now(),
     });
@@ -71,11 +72,11 @@ export async function verifyChallenge(context, { challengeId, verificationCode, 
 
     const codeHash = hashVerificationCode(config, challenge.id, verificationCode);
     if (!timingSafeEqual(codeHash, challenge.codeHash)) {
-      await incrementFailureCount(transaction, challenge.id);
+      await incrementFailureCount(db, challenge.id);
       await recordAttempt(transactionContext, limits);
       return undefined;
     }
-    await deleteChallenge(transaction, challenge.id);
+    await deleteChallenge(db, challenge.id);
     return createSession(transactionContext, challenge.email);
   });
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { startTestServer } from '../../../testing/testServer.js';
 
 const server = await startTestServer();
-const STRANGER_ADDRESS = '127.0.0.2';
+const OTHER_IP_ADDRESS = '127.0.0.2';
 
 function postEmail(email, remoteAddress) {
   return server.guest.post('/auth/codes', { email }, { remoteAddress });
@@ -99,7 +99,7 @@ test('rejects the correct code on the sixth attempt', async () => {
 
 test('keeps a code valid after requests and failures from another IP address', async () => {
   const challenge = await requestChallenge('owner@example.com');
-  await exhaustFailureLimit('owner@example.com', STRANGER_ADDRESS);
+  await exhaustFailureLimit('owner@example.com', OTHER_IP_ADDRESS);
 
   const response = await submitCode(challenge);
 
@@ -123,10 +123,10 @@ test('limits simultaneous code requests per email and IP address to 10', async (
 
 test('limits code requests per email to 40 across IP addresses', async () => {
   await Promise.all(
-    [3, 4, 5, 6].map((octet) => postEmails('ceiling@example.com', 10, `127.0.0.${octet}`)),
+    [3, 4, 5, 6].map((octet) => postEmails('total@example.com', 10, `127.0.0.${octet}`)),
   );
 
-  const response = await postEmail('ceiling@example.com');
+  const response = await postEmail('total@example.com');
 
   assert.equal(response.statusCode, 429);
 });

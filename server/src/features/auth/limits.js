@@ -2,8 +2,8 @@ export const MAX_FAILURES_PER_CHALLENGE = 5;
 
 const windowMinutes = 60;
 
-// The limit per email and IP address stops one stranger well below the ceiling per email, so that
-// they cannot lock the owner out.
+// The limit per email and IP address is well below the limit per email, so that requests from
+// one other IP address cannot lock the owner out.
 
 export function getRequestLimits(config, { email, ipAddress }) {
   return [

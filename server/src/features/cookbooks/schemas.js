@@ -1,5 +1,12 @@
 import { COOKBOOK_LIMITS } from '@bilberry/domain';
-import { defineArray, defineNonBlankText, defineObject, STRING, UUID } from '../../http/schemas.js';
+import {
+  allowNull,
+  defineArray,
+  defineNonBlankText,
+  defineObject,
+  STRING,
+  UUID,
+} from '../../http/schemas.js';
 import { RECIPE } from '../recipes/schemas.js';
 
 const NAME = defineNonBlankText(COOKBOOK_LIMITS.nameLength);
@@ -9,7 +16,7 @@ export const ENTRY_PARAMS = defineObject({ id: UUID, recipeId: UUID });
 
 export const NEW_COOKBOOK = defineObject(
   { id: UUID, name: NAME },
-  { recipeId: { ...UUID, description: 'A first recipe to save in the cookbook' } },
+  { recipeId: { ...allowNull(UUID), description: 'A first recipe to save in the cookbook' } },
 );
 
 export const COOKBOOK_CHANGES = defineObject({ name: NAME });

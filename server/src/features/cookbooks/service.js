@@ -1,6 +1,7 @@
 import { COOKBOOK_LIMITS } from '@bilberry/domain';
 import { acquireLock } from '../../clients/database.js';
 import { ApiError } from '../../errors/ApiError.js';
+import { IdempotencyConflictError } from '../../errors/IdempotencyConflictError.js';
 import { lockVisibleRecipe } from '../recipes/queries.js';
 import {
   countEntries,
@@ -49,7 +50,7 @@ async function addCookbook(transaction, fields) {
   if (cookbookCount >= limit) throw new ApiError('COOKBOOK_LIMIT_REACHED', { limit });
 
   const cookbook = await insertCookbook(transaction, fields);
-  if (!cookbook) throw new ApiError('IDEMPOTENCY_CONFLICT', { id: fields.id });
+  if (!cookbook) throw new IdempotencyConflictError('id', fields.id);
   return fields.recipeId ? addEntry(transaction, fields) : cookbook;
 }
 
@@ -60,7 +61,7 @@ export function createCookbook({ db, clock }, { id, userId, name, recipeId }) {
     const cookbook = await findCookbook(transaction, id);
     if (!cookbook) return { cookbook: await addCookbook(transaction, fields), isReplay: false };
     if (cookbook.ownerId !== userId || cookbook.initialName !== fields.name) {
-      throw new ApiError('IDEMPOTENCY_CONFLICT', { id });
+      throw new IdempotencyConflictError('id', id);
     }
     return { cookbook, isReplay: true };
   });

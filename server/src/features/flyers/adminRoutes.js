@@ -1,11 +1,7 @@
-import { ApiError } from '../../errors/ApiError.js';
-import { createPageLoader } from '../../http/pagination.js';
-import { CURSOR, defineCollection, defineObject, NO_CONTENT } from '../../http/schemas.js';
+import { registerRecordRoutes } from '../../http/recordRoutes.js';
 import { publishFlyer } from './adminService.js';
 import { findFlyerByCode, listFlyers, withdrawFlyer } from './queries.js';
 import { ADMIN_FLYER, FLYER_INPUT, FLYER_PARAMS } from './schemas.js';
-
-const loadPage = createPageLoader({ pageSize: 20, keySchemas: FLYER_PARAMS.properties });
 
 export function registerFlyerAdminRoutes(app, context) {
   const { db } = context;
@@ -22,38 +18,19 @@ export function registerFlyerAdminRoutes(app, context) {
     handler: (request) => publishFlyer(context, { ...request.body, ...request.params }),
   });
 
-  app.get('/admin/flyers', {
-    config: { access: 'admin' },
-    schema: {
-      summary: 'List the flyers, including future, ended and withdrawn ones',
-      querystring: defineObject({}, { cursor: CURSOR }),
-      response: { 200: defineCollection(ADMIN_FLYER) },
+  registerRecordRoutes(app, {
+    url: '/admin/flyers',
+    params: FLYER_PARAMS,
+    record: ADMIN_FLYER,
+    notFoundCode: 'FLYER_NOT_FOUND',
+    summaries: {
+      list: 'List the flyers, including future, ended and withdrawn ones',
+      read: 'Read a flyer',
+      withdraw: 'Withdraw a flyer, but not its promotions',
     },
-    handler: (request) => loadPage(request.query.cursor, (range) => listFlyers(db, range)),
-  });
-
-  app.get('/admin/flyers/:flyerCode', {
-    config: { access: 'admin' },
-    schema: { summary: 'Read a flyer', params: FLYER_PARAMS, response: { 200: ADMIN_FLYER } },
-    handler: async (request) => {
-      const flyer = await findFlyerByCode(db, request.params.flyerCode);
-      if (!flyer) throw new ApiError('FLYER_NOT_FOUND', request.params);
-      return flyer;
-    },
-  });
-
-  app.delete('/admin/flyers/:flyerCode', {
-    config: { access: 'admin' },
-    schema: {
-      summary: 'Withdraw a flyer',
-      description: 'Its promotions stay published. Publishing it again restores it.',
-      params: FLYER_PARAMS,
-      response: { 204: NO_CONTENT },
-    },
-    handler: async (request, reply) => {
-      const flyer = await withdrawFlyer(db, request.params.flyerCode);
-      if (!flyer) throw new ApiError('FLYER_NOT_FOUND', request.params);
-      return reply.code(204).send();
-    },
+    listRecords: (range) => listFlyers(db, range),
+    findRecord: (flyerCode) => findFlyerByCode(db, flyerCode),
+    withdrawRecord: (flyerCode) => withdrawFlyer(db, flyerCode),
+    pageSize: 20,
   });
 }

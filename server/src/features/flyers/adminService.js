@@ -1,7 +1,10 @@
+import { runInTransaction } from '../../clients/transactions.js';
 import { InvalidValueError } from '../../errors/InvalidValueError.js';
 import { enqueueFlyerNotifications } from '../notifications/triggerService.js';
-import { findPromotionIdsByCode, findStoreIdsByCode } from '../promotions/adminQueries.js';
-import { assertValidityPeriod, resolveStoreIds } from '../promotions/validation.js';
+import { findPromotionIdsByCode } from '../promotions/adminQueries.js';
+import { assertValidityPeriod } from '../promotions/validation.js';
+import { findStoreIdsByCode } from '../stores/queries.js';
+import { resolveStoreIds } from '../stores/validation.js';
 import { upsertFlyer } from './queries.js';
 
 // Allows for coordinates that were rounded to two decimal places.
@@ -42,9 +45,10 @@ async function buildFlyerRecord(db, { storeCodes, pages, ...flyer }) {
 
 export async function publishFlyer(context, flyer) {
   const record = await buildFlyerRecord(context.db, flyer);
-  return context.db.runTransaction(async (transaction) => {
-    const publishedFlyer = await upsertFlyer(transaction, record);
-    await enqueueFlyerNotifications({ ...context, db: transaction }, publishedFlyer.id);
+  return runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
+    const publishedFlyer = await upsertFlyer(db, record);
+    await enqueueFlyerNotifications(transactionContext, publishedFlyer.id);
     return publishedFlyer;
   });
 }

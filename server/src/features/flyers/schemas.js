@@ -11,7 +11,8 @@ import {
   STRING,
   UUID,
 } from '../../http/schemas.js';
-import { PROMOTION, STORE_CODES, UTC_OFFSETS, VALIDITY_PERIOD } from '../promotions/schemas.js';
+import { PROMOTION, UTC_OFFSETS, VALIDITY_PERIOD } from '../promotions/schemas.js';
+import { STORE_CODES } from '../stores/schemas.js';
 
 const COORDINATE = { type: 'number', minimum: 0, maximum: 1 };
 const DIMENSION = { type: 'number', exclusiveMinimum: 0, maximum: 1 };

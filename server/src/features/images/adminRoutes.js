@@ -1,12 +1,8 @@
-import { ApiError } from '../../errors/ApiError.js';
 import { acceptBinaryBody } from '../../http/binaryBody.js';
-import { createPageLoader } from '../../http/pagination.js';
-import { CURSOR, defineCollection, defineObject, NO_CONTENT } from '../../http/schemas.js';
-import { deleteImage, listImages } from './queries.js';
+import { registerRecordRoutes } from '../../http/recordRoutes.js';
+import { deleteImage, findImage, listImages } from './queries.js';
 import { IMAGE, IMAGE_PARAMS, MAX_IMAGE_BYTES } from './schemas.js';
 import { describeImage, publishImage } from './service.js';
-
-const loadImagePage = createPageLoader({ pageSize: 100, keySchemas: IMAGE_PARAMS.properties });
 
 export function registerImageAdminRoutes(app, context) {
   const { db, config } = context;
@@ -24,26 +20,19 @@ export function registerImageAdminRoutes(app, context) {
       reply.code(201).send(await publishImage(context, request.body)),
   });
 
-  app.get('/admin/images', {
-    config: { access: 'admin' },
-    schema: {
-      summary: 'List the images',
-      querystring: defineObject({}, { cursor: CURSOR }),
-      response: { 200: defineCollection(IMAGE) },
+  registerRecordRoutes(app, {
+    url: '/admin/images',
+    params: IMAGE_PARAMS,
+    record: IMAGE,
+    notFoundCode: 'IMAGE_NOT_FOUND',
+    summaries: {
+      list: 'List the images',
+      read: 'Read the URL and dimensions of an image',
+      withdraw: 'Delete an image',
     },
-    handler: async (request) => {
-      const page = await loadImagePage(request.query.cursor, (range) => listImages(db, range));
-      return { ...page, items: page.items.map((image) => describeImage(config, image)) };
-    },
-  });
-
-  app.delete('/admin/images/:id', {
-    config: { access: 'admin' },
-    schema: { summary: 'Delete an image', params: IMAGE_PARAMS, response: { 204: NO_CONTENT } },
-    handler: async (request, reply) => {
-      const image = await deleteImage(db, request.params.id);
-      if (!image) throw new ApiError('IMAGE_NOT_FOUND', request.params);
-      return reply.code(204).send();
-    },
+    listRecords: (range) => listImages(db, range),
+    findRecord: (id) => findImage(db, id),
+    withdrawRecord: (id) => deleteImage(db, id),
+    describeRecord: (image) => describeImage(config, image),
   });
 }

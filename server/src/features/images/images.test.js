@@ -62,3 +62,19 @@ test('rejects a body over 15 MB', async () => {
 
   assert.equal(response.json().message, 'body must be at most 15728640 bytes');
 });
+
+test('reads an uploaded image for the back office', async () => {
+  const image = (await uploadImage(await createCanvas(9, 9).jpeg().toBuffer())).json();
+
+  const response = await server.admin.get(`/admin/images/${image.id}`);
+
+  assert.deepEqual(response.json(), image);
+});
+
+for (const method of ['get', 'delete']) {
+  test(`answers 404 to a ${method} of an unknown image`, async () => {
+    const response = await server.admin[method](`/admin/images/${'0'.repeat(32)}`);
+
+    assert.equal(response.json().code, 'IMAGE_NOT_FOUND');
+  });
+}

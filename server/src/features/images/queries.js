@@ -10,6 +10,10 @@ export async function insertImage(
   );
 }
 
+export function findImage(db, id) {
+  return db.queryRow('SELECT id, width, height FROM images WHERE id = $1', [id]);
+}
+
 export function findImageBytes(db, { id, size }) {
   return db.queryRow(
     `SELECT CASE $2 WHEN 'thumbnail' THEN thumbnail_bytes WHEN 'medium' THEN medium_bytes

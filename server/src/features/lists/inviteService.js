@@ -8,6 +8,7 @@ import {
 } from '@bilberry/domain';
 import { addHours } from 'date-fns/addHours';
 import { subHours } from 'date-fns/subHours';
+import { runInTransaction } from '../../clients/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { assertAttemptAllowed, recordAttempt } from '../attempts/service.js';
 import { getList, publishListUpdate, runListTransaction } from './service.js';
@@ -24,8 +25,8 @@ import {
 const INVITE_REUSE_HOURS = 12;
 
 function generateInviteCode() {
-  const pickCharacter = () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)];
-  return Array.from({ length: INVITE_CODE_LENGTH }, pickCharacter).join('');
+  const generateCharacter = () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)];
+  return Array.from({ length: INVITE_CODE_LENGTH }, generateCharacter).join('');
 }
 
 export function createInvite(context, { listId, userId }) {
@@ -49,10 +50,11 @@ function getFailureLimits({ userId, ipAddress }) {
 /** Returns `{ code, listId, listName }`. An unknown `code` counts against the guessing limits. */
 export async function getInvite(context, { code, userId, ipAddress }) {
   const limits = getFailureLimits({ userId, ipAddress });
-  const invite = await context.db.runTransaction(async (db) => {
-    await assertAttemptAllowed({ ...context, db }, limits);
+  const invite = await runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
+    await assertAttemptAllowed(transactionContext, limits);
     const row = await findInvite(db, { code: parseInviteCode(code), now: context.clock.now() });
-    if (!row) await recordAttempt({ ...context, db }, limits);
+    if (!row) await recordAttempt(transactionContext, limits);
     return row;
   });
   if (!invite) throw new ApiError('INVITE_NOT_FOUND');
@@ -63,7 +65,8 @@ export async function getInvite(context, { code, userId, ipAddress }) {
 export async function joinList(context, { code: typedCode, userId, ipAddress }) {
   const { code, listId } = await getInvite(context, { code: typedCode, userId, ipAddress });
   const now = context.clock.now();
-  return context.db.runTransaction(async (db) => {
+  return runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
     await lockInvitedList(db, { code, now });
     // The previous holder of the lock may have revoked the invite.
     if (!(await findInvite(db, { code, now }))) throw new ApiError('INVITE_NOT_FOUND');
@@ -72,8 +75,8 @@ export async function joinList(context, { code: typedCode, userId, ipAddress }) 
     if (!memberIds.includes(userId)) {
       if (memberIds.length >= MAX_LIST_MEMBER_COUNT) throw new ApiError('LIST_MEMBER_LIMIT');
       await insertMember(db, { listId, userId, now });
-      await publishListUpdate({ ...context, db }, listId);
+      await publishListUpdate(transactionContext, listId);
     }
-    return getList({ db }, { listId, userId });
+    return getList(transactionContext, { listId, userId });
   });
 }

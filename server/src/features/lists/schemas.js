@@ -34,7 +34,10 @@ const CHANGE = defineObject(
     updatedAt: INSTANT,
   },
   {
-    isNew: { ...BOOLEAN, description: 'True until the server has acknowledged the item' },
+    isNew: {
+      ...allowNull(BOOLEAN),
+      description: 'True until the server has acknowledged the item',
+    },
     productId: allowNull(UUID),
     promotionId: allowNull(UUID),
     ean: allowNull({ type: 'string', pattern: '^([0-9]{8}|[0-9]{12,13})$' }),

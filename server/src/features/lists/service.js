@@ -1,4 +1,6 @@
+import { runInTransaction } from '../../clients/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
+import { IdempotencyConflictError } from '../../errors/IdempotencyConflictError.js';
 import { deleteListRow, findList, insertList, lockListRow, updateList } from './queries.js';
 import { listMemberIds } from './sharingQueries.js';
 
@@ -15,12 +17,12 @@ export async function getList({ db }, { listId, userId }) {
 
 /** Calls `runStatements(transactionContext, list)` in a transaction that holds the list's lock. */
 export function runListTransaction(context, { listId, userId }, runStatements) {
-  return context.db.runTransaction(async (db) => {
-    const isLocked = await lockListRow(db, { listId, userId });
+  return runInTransaction(context, async (transactionContext) => {
+    const isLocked = await lockListRow(transactionContext.db, { listId, userId });
     if (!isLocked) throw new ApiError('LIST_NOT_FOUND', { id: listId });
     // A separate statement sees what the previous holder of the lock committed.
-    const list = await getList({ db }, { listId, userId });
-    return runStatements({ ...context, db }, list);
+    const list = await getList(transactionContext, { listId, userId });
+    return runStatements(transactionContext, list);
   });
 }
 
@@ -46,7 +48,7 @@ export async function createList({ db, clock }, { listId, userId, name }) {
   const isInserted = await insertList(db, { listId, userId, name: name.trim(), now: clock.now() });
   const list = await findList(db, { listId, userId });
   if (list?.ownerId !== userId || list.initialName !== name.trim()) {
-    throw new ApiError('IDEMPOTENCY_CONFLICT', { id: listId });
+    throw new IdempotencyConflictError('id', listId);
   }
   return { list, isReplay: !isInserted };
 }

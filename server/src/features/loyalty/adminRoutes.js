@@ -2,7 +2,7 @@ import { registerCsvImport } from '../../csv/importRoute.js';
 import { CURSOR, defineObject } from '../../http/schemas.js';
 import { LOYALTY_CARD_CSV_FORMAT } from './csvFormat.js';
 import { adjustPoints, getCardLedger } from './ledgerService.js';
-import { ADJUSTMENT, ADJUSTMENT_BODY, CARD_LEDGER, CARD_NUMBER } from './schemas.js';
+import { ADJUSTMENT, ADJUSTMENT_INPUT, CARD_LEDGER, CARD_NUMBER } from './schemas.js';
 
 const CARD_PARAMS = defineObject({ cardNumber: CARD_NUMBER });
 
@@ -25,12 +25,16 @@ export function registerLoyaltyAdminRoutes(app, context) {
     schema: {
       summary: 'Add or remove points, with a reason',
       params: CARD_PARAMS,
-      body: ADJUSTMENT_BODY,
+      body: ADJUSTMENT_INPUT,
       response: { 200: ADJUSTMENT, 201: ADJUSTMENT },
     },
     handler: async ({ params, body, apiKey }, reply) => {
-      const adjustment = await adjustPoints(context, { ...params, ...body, apiKeyId: apiKey.id });
-      return reply.code(adjustment.isReplay ? 200 : 201).send(adjustment);
+      const { adjustment, isReplay } = await adjustPoints(context, {
+        ...params,
+        ...body,
+        apiKeyId: apiKey.id,
+      });
+      return reply.code(isReplay ? 200 : 201).send(adjustment);
     },
   });
 }

@@ -73,3 +73,13 @@ test('pages the ledger', async () => {
 test('refuses to update ledger entries', async () => {
   await assert.rejects(server.db.query('UPDATE ledger_entries SET points = 0'), /append-only/);
 });
+
+test("rejects the adjustment id of a deleted account's card", async () => {
+  const user = await createCardholder(server);
+  await adjustPoints(user, { id: 'A5' });
+  await user.delete('/me');
+
+  const response = await adjustPoints(await createCardholder(server), { id: 'A5' });
+
+  assert.equal(response.json().code, 'IDEMPOTENCY_CONFLICT');
+});

@@ -6,6 +6,13 @@ export function insertLedgerEntry(db, { cardId, kind, referenceId, points, now }
   );
 }
 
+export function findLedgerEntry(db, { kind, referenceId }) {
+  return db.queryRow('SELECT id FROM ledger_entries WHERE kind = $1 AND reference_id = $2', [
+    kind,
+    referenceId,
+  ]);
+}
+
 /** Returns the balance of `cardId`, or that of its primary card if it is linked. */
 export async function findPointsBalance(db, cardId) {
   const { pointsBalance } = await db.queryRow(

@@ -1,9 +1,11 @@
-import { isDeepStrictEqual } from 'node:util';
-import { ApiError } from '../../errors/ApiError.js';
+import { isEqual } from 'es-toolkit/predicate';
+import { runInTransaction } from '../../clients/transactions.js';
+import { IdempotencyConflictError } from '../../errors/IdempotencyConflictError.js';
 import { createPageLoader } from '../../http/pagination.js';
 import { defineInteger } from '../../http/schemas.js';
 import {
   findAdjustment,
+  findLedgerEntry,
   findPointsBalance,
   insertAdjustment,
   insertLedgerEntry,
@@ -18,7 +20,7 @@ const loadLedgerPage = createPageLoader({
 });
 
 /** Sends `loyalty:changed` with `payload` after the commit, if the card has a `userId`. */
-export function emitBalanceChange({ db, events }, userId, payload) {
+export function emitBalanceChanged({ db, events }, userId, payload) {
   if (userId) db.runAfterCommit(() => events.emitToUsers([userId], 'loyalty:changed', payload));
 }
 
@@ -29,8 +31,14 @@ export function emitBalanceChange({ db, events }, userId, payload) {
 export async function appendLedgerEntry(context, entry) {
   const { db, clock } = context;
   const { userId, pointsBalance } = await insertLedgerEntry(db, { ...entry, now: clock.now() });
-  emitBalanceChange(context, userId, { pointsBalance });
+  emitBalanceChanged(context, userId, { pointsBalance });
   return pointsBalance;
+}
+
+/** Throws if the caller's id is in the ledger, which outlives the records of a deleted account. */
+export async function assertUnusedReference({ db }, { kind, referenceId }) {
+  const entry = await findLedgerEntry(db, { kind, referenceId });
+  if (entry) throw new IdempotencyConflictError('id', referenceId);
 }
 
 export async function getUserLedger({ db }, { userId, cursor }) {
@@ -54,20 +62,26 @@ export async function getCardLedger(context, { cardNumber, cursor }) {
   };
 }
 
-/** Changes the balance of `cardNumber` by `points`, once per `id`. */
+async function applyAdjustment(context, { id, cardId, points }) {
+  const entry = { cardId, kind: 'adjustment', referenceId: id, points };
+  await assertUnusedReference(context, entry);
+  await appendLedgerEntry(context, entry);
+}
+
+/** Adds `points` to the balance of `cardNumber` once per `id`. Returns `{ adjustment, isReplay }`. */
 export async function adjustPoints(context, { id, cardNumber, points, reason, apiKeyId }) {
   const { id: cardId } = await getCardByNumber(context, cardNumber);
-  const adjustment = { id, cardId, points, reason };
+  const content = { id, cardId, points, reason };
 
-  return context.db.runTransaction(async (db) => {
-    if (await insertAdjustment(db, { ...adjustment, apiKeyId })) {
-      const entry = { cardId, kind: 'adjustment', referenceId: id, points };
-      return { ...adjustment, pointsBalance: await appendLedgerEntry({ ...context, db }, entry) };
+  return runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
+    const insertedRow = await insertAdjustment(db, { ...content, apiKeyId });
+    if (insertedRow) {
+      await applyAdjustment(transactionContext, content);
+    } else if (!isEqual(await findAdjustment(db, id), content)) {
+      throw new IdempotencyConflictError('id', id);
     }
-    if (!isDeepStrictEqual(await findAdjustment(db, id), adjustment)) {
-      const details = { parameter: 'id', reason: `${id} was already sent with other content` };
-      throw new ApiError('IDEMPOTENCY_CONFLICT', details);
-    }
-    return { ...adjustment, pointsBalance: await findPointsBalance(db, cardId), isReplay: true };
+    const pointsBalance = await findPointsBalance(db, cardId);
+    return { adjustment: { ...content, pointsBalance }, isReplay: !insertedRow };
   });
 }

@@ -1,5 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import { removeDigitSeparators } from '@bilberry/domain';
+import { runInTransaction } from '../../clients/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { assertAttemptAllowed, recordAttempt } from '../attempts/service.js';
 import { hashPin } from './digests.js';
@@ -44,8 +45,8 @@ export async function linkCard(context, { userId, cardNumber: typedNumber, pin, 
   const pinHash = hashPin(context.config, { cardNumber, pin });
   const limits = getFailureLimits({ userId, cardNumber, ipAddress });
 
-  const primaryCard = await context.db.runTransaction(async (db) => {
-    const transactionContext = { ...context, db };
+  const primaryCard = await runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
     await assertAttemptAllowed(transactionContext, limits);
 
     const card = await lockImportedCard(db, cardNumber);

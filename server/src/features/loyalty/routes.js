@@ -2,7 +2,7 @@ import { CURSOR, defineCollection, defineObject } from '../../http/schemas.js';
 import { getUserLedger } from './ledgerService.js';
 import { linkCard } from './linkService.js';
 import { findLoyaltyCardByUser } from './queries.js';
-import { CARD_LINK_BODY, LEDGER_ENTRY, LOYALTY_CARD } from './schemas.js';
+import { CARD_LINK_INPUT, LEDGER_ENTRY, LOYALTY_CARD } from './schemas.js';
 
 export function registerLoyaltyRoutes(app, context) {
   app.get('/loyalty/card', {
@@ -22,7 +22,7 @@ export function registerLoyaltyRoutes(app, context) {
   app.post('/loyalty/linked-cards', {
     schema: {
       summary: 'Link an imported card by its number and PIN',
-      body: CARD_LINK_BODY,
+      body: CARD_LINK_INPUT,
       response: { 200: LOYALTY_CARD },
     },
     handler: ({ userId, body, ip }) => linkCard(context, { ...body, userId, ipAddress: ip }),

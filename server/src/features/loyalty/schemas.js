@@ -28,7 +28,7 @@ export const LOYALTY_CARD = defineObject({
   linkedCardNumbers: defineArray(STRING),
 });
 
-export const CARD_LINK_BODY = defineObject({
+export const CARD_LINK_INPUT = defineObject({
   cardNumber: CARD_NUMBER,
   pin: defineNonBlankText(MAX_PIN_LENGTH),
 });
@@ -58,7 +58,7 @@ export const CARD_LEDGER = defineObject(
   { nextCursor: STRING },
 );
 
-export const ADJUSTMENT_BODY = defineObject({
+export const ADJUSTMENT_INPUT = defineObject({
   id: EXTERNAL_CODE,
   points: SIGNED_POINTS,
   reason: defineNonBlankText(500),

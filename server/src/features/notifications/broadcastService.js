@@ -1,3 +1,4 @@
+import { runInTransaction } from '../../clients/transactions.js';
 import { insertStoreNews } from './queries.js';
 import { emitInboxChanged } from './service.js';
 
@@ -25,8 +26,8 @@ export async function sendInBatches(context, sendBatch) {
   let lastUserId = NIL_UUID;
   while (lastUserId) {
     const afterUserId = lastUserId;
-    lastUserId = await context.db.runTransaction((transaction) =>
-      sendBatch({ ...context, db: transaction }, afterUserId),
+    lastUserId = await runInTransaction(context, (transactionContext) =>
+      sendBatch(transactionContext, afterUserId),
     );
   }
 }

@@ -90,11 +90,11 @@ test('marking one notification as read lowers unreadCount', async () => {
 });
 
 test("answers 404 for another user's notification", async () => {
-  const [owner, stranger] = [await createUser(server), await createUser(server)];
+  const [owner, otherUser] = [await createUser(server), await createUser(server)];
   await notifyUser(server, owner);
   const { items } = await readInbox(owner);
 
-  const response = await stranger.post(`/notifications/${items[0].id}/read`);
+  const response = await otherUser.post(`/notifications/${items[0].id}/read`);
 
   assert.equal(response.statusCode, 404);
 });

@@ -1,7 +1,6 @@
-import { subDays } from 'date-fns/subDays';
+import { purgeNotifications } from './jobs.js';
 import { sendListNotifications } from './listService.js';
 import { sendOfferNotifications } from './offerService.js';
-import { deleteNotificationsBefore } from './queries.js';
 import { registerInboxRoutes, registerPreferenceRoutes } from './routes.js';
 import {
   scheduleFlyerNews,
@@ -9,8 +8,6 @@ import {
   scheduleStoreNews,
 } from './scheduleService.js';
 import { sendStoreNews } from './storeNewsService.js';
-
-const RETENTION_DAYS = 60;
 
 export const notificationsFeature = {
   routes: [registerInboxRoutes, registerPreferenceRoutes],
@@ -21,8 +18,7 @@ export const notificationsFeature = {
     sendListNotifications,
     sendOfferNotifications,
     sendStoreNews,
-    purgeNotifications: ({ db, clock }) =>
-      deleteNotificationsBefore(db, subDays(clock.now(), RETENTION_DAYS)),
+    purgeNotifications,
   },
   schedules: {
     // These keep a job enqueued for each store's next morning, for what becomes due on a later day.

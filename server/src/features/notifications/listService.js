@@ -1,6 +1,7 @@
 import { subHours } from 'date-fns/subHours';
 import { partition } from 'es-toolkit/array';
 import { acquireLock } from '../../clients/database.js';
+import { runInTransaction } from '../../clients/transactions.js';
 import { deleteDueEdits, listEditRecipients, updateNotificationTexts } from './listQueries.js';
 import { emitInboxChanged, storeNotifications } from './service.js';
 
@@ -53,8 +54,6 @@ async function sendListBatch(context) {
 export async function sendListNotifications(context) {
   let editCount;
   do {
-    editCount = await context.db.runTransaction((transaction) =>
-      sendListBatch({ ...context, db: transaction }),
-    );
+    editCount = await runInTransaction(context, sendListBatch);
   } while (editCount === BATCH_SIZE);
 }

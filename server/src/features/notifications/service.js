@@ -23,7 +23,6 @@ export async function storeNotifications(context, notifications) {
 /**
  * Stores `{ userId, kind, deduplicationKey, title, body, path }` in the user's inbox, once per
  * `deduplicationKey`, unless the user has turned `kind` off. The kind 'bookings' has no toggle.
- * Inside a transaction, pass `{ ...context, db: transaction }`.
  */
 export async function createNotification(context, notification) {
   const preferences = await findPreferences(context.db, notification.userId);

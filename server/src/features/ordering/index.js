@@ -1,8 +1,8 @@
-import { deleteExpiredOrderingTokens } from './queries.js';
+import { purgeOrderingTokens } from './jobs.js';
 import { registerOrderingRoutes } from './routes.js';
 
 export const orderingFeature = {
   routes: [registerOrderingRoutes],
-  jobs: { purgeOrderingTokens: ({ db, clock }) => deleteExpiredOrderingTokens(db, clock.now()) },
+  jobs: { purgeOrderingTokens },
   schedules: { purgeOrderingTokens: '40 * * * *' },
 };

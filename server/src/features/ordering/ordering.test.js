@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createStore, createUser } from '../../../testing/factories.js';
 import { createCardholder } from '../../../testing/loyalty.js';
+import { readInbox } from '../../../testing/notifications.js';
 import { startTestServer } from '../../../testing/testServer.js';
 
 const server = await startTestServer({ ORDERING_URL: 'https://shop.example/start?lang=en' });
@@ -24,10 +25,6 @@ function reportStatus(user, { orderId = user.id, status, time = '10:00' }) {
     status,
     updatedAt: `2027-01-11T${time}:00Z`,
   });
-}
-
-function listNotifications(user) {
-  return server.db.query('SELECT * FROM notifications WHERE user_id = $1', [user.id]);
 }
 
 test('adds the token and orderId to ORDERING_URL', async () => {
@@ -83,7 +80,7 @@ test('a status becomes a notification that opens the order', async () => {
 
   await reportStatus(user, { orderId: 'A#1', status: 'ready' });
 
-  const [{ kind, title, body, path }] = await listNotifications(user);
+  const [{ kind, title, body, path }] = (await readInbox(user)).items;
   assert.deepEqual(
     { kind, title, body, path },
     {
@@ -101,7 +98,7 @@ test('a repeated status notifies once', async () => {
 
   await reportStatus(user, { status: 'ready', time: '10:05' });
 
-  assert.equal((await listNotifications(user)).length, 1);
+  assert.equal((await readInbox(user)).items.length, 1);
 });
 
 test('ignores a status that is older than the last', async () => {
@@ -111,7 +108,7 @@ test('ignores a status that is older than the last', async () => {
   const response = await reportStatus(user, { status: 'preparing', time: '10:00' });
 
   assert.equal(response.json().status, 'ready');
-  assert.equal((await listNotifications(user)).length, 1);
+  assert.equal((await readInbox(user)).items.length, 1);
 });
 
 test('keeps the later of two statuses with the same time', async () => {

@@ -37,7 +37,7 @@ export function registerOrderingRoutes(app, context) {
   app.post('/orders/session', {
     schema: {
       summary: 'Create the single-use address that opens the online shop signed in',
-      body: allowNull(defineObject({}, { orderId: EXTERNAL_CODE })),
+      body: allowNull(defineObject({}, { orderId: allowNull(EXTERNAL_CODE) })),
       response: { 201: defineObject({ token: STRING, url: STRING, expiresAt: INSTANT }) },
     },
     handler: async ({ userId, body }, reply) =>

@@ -1,5 +1,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
+import { runInTransaction } from '../../clients/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
+import { IdempotencyConflictError } from '../../errors/IdempotencyConflictError.js';
 import { generateToken, hashToken } from '../../security/tokens.js';
 import { findLoyaltyCardByUser } from '../loyalty/queries.js';
 import { createNotification } from '../notifications/service.js';
@@ -42,19 +44,19 @@ export async function exchangeOrderingToken({ db, clock }, token) {
 /** Stores and announces `report` unless it is older than the last one. Returns the current order. */
 export function reportOrderStatus(context, report) {
   const { orderId, userId } = report;
-  return context.db.runTransaction(async (transaction) => {
-    const user = await findUser(transaction, userId);
+  return runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
+    const user = await findUser(db, userId);
     if (!user) throw new ApiError('ORDER_USER_NOT_FOUND', { userId });
 
-    const order = await upsertOrder(transaction, { ...report, statusSequence: ORDER_STATUSES });
+    const order = await upsertOrder(db, { ...report, statusSequence: ORDER_STATUSES });
     if (order) {
-      await createNotification({ ...context, db: transaction }, buildOrderNotification(order));
+      await createNotification(transactionContext, buildOrderNotification(order));
       return order;
     }
 
-    const storedOrder = await findOrder(transaction, { orderId, userId });
+    const storedOrder = await findOrder(db, { orderId, userId });
     if (storedOrder) return storedOrder;
-    const reason = `must be the user of the first report for orderId ${orderId}`;
-    throw new ApiError('IDEMPOTENCY_CONFLICT', { parameter: 'userId', reason });
+    throw new IdempotencyConflictError('orderId', orderId);
   });
 }

@@ -1,4 +1,4 @@
-/** Payments as their shopper sees them. `purchase_id` is NULL until the receipt arrives. */
+/** Payments as their shopper sees them. `purchase_id` is NULL until a receipt is on their card. */
 const SELECT_USER_PAYMENTS = `
   SELECT payments.id, status, amount, refunded_amount, stores.name AS store_name,
     json_build_object('brand', card_brand, 'last4', card_last4) AS card, payments.created_at,
@@ -8,6 +8,7 @@ const SELECT_USER_PAYMENTS = `
   LEFT JOIN LATERAL (
     SELECT id, points FROM purchases
     WHERE store_id = payments.store_id AND payment_id = payments.payment_id
+      AND card_id IN (SELECT id FROM loyalty_cards WHERE user_id = payments.user_id)
     LIMIT 1
   ) purchase ON true`;
 

@@ -1,6 +1,6 @@
 import { acquireLock } from '../../clients/database.js';
-import { ApiError } from '../../errors/ApiError.js';
-import { findStoreByCode } from '../stores/queries.js';
+import { runInTransaction } from '../../clients/transactions.js';
+import { getStoreByCode } from '../stores/service.js';
 import { findPayment, findPaymentByChargeKey, updatePaymentStatus } from './paymentQueries.js';
 
 /** Returns true if the gateway has approved or declined `charge`, which may be undefined. */
@@ -13,12 +13,12 @@ export function isChargeDecided(charge) {
  * other POS requests for `paymentId`. `payment` is undefined if it does not exist yet.
  */
 export function runPaymentTransaction(context, { storeCode, paymentId }, runStatements) {
-  return context.db.runTransaction(async (transaction) => {
-    const store = await findStoreByCode(transaction, storeCode);
-    if (!store) throw new ApiError('STORE_NOT_FOUND', { storeCode });
-    await acquireLock(transaction, `payment:${store.id}:${paymentId}`);
-    const payment = await findPayment(transaction, { storeId: store.id, paymentId });
-    return runStatements({ ...context, db: transaction }, { storeId: store.id, payment });
+  return runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
+    const store = await getStoreByCode(transactionContext, storeCode);
+    await acquireLock(db, `payment:${store.id}:${paymentId}`);
+    const payment = await findPayment(db, { storeId: store.id, paymentId });
+    return runStatements(transactionContext, { storeId: store.id, payment });
   });
 }
 

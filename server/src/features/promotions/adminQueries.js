@@ -6,7 +6,13 @@ const PROMOTION_COLUMNS = `id, promotion_code, product_id, label, price, was_pri
   valid_to, tags, is_withdrawn, ${STORE_CODES_COLUMN},
   (SELECT ean FROM products WHERE products.id = product_id)`;
 
-export function findPromotionsByCode(db, promotionCodes) {
+export function findPromotionByCode(db, promotionCode) {
+  return db.queryRow(`SELECT ${PROMOTION_COLUMNS} FROM promotions WHERE promotion_code = $1`, [
+    promotionCode,
+  ]);
+}
+
+export function listPromotionsByCodes(db, promotionCodes) {
   return db.query(`SELECT ${PROMOTION_COLUMNS} FROM promotions WHERE promotion_code = ANY($1)`, [
     promotionCodes,
   ]);
@@ -20,19 +26,13 @@ export function listPromotions(db, { after, limit }) {
   );
 }
 
-async function queryIdsByCode(db, sql, codes) {
-  const rows = await db.query(sql, [codes]);
-  return new Map(rows.map(({ code, id }) => [code, id]));
-}
-
-export function findStoreIdsByCode(db, storeCodes) {
-  const sql = 'SELECT store_code AS code, id FROM stores WHERE store_code = ANY($1)';
-  return queryIdsByCode(db, sql, storeCodes);
-}
-
-export function findPromotionIdsByCode(db, promotionCodes) {
-  const sql = 'SELECT promotion_code AS code, id FROM promotions WHERE promotion_code = ANY($1)';
-  return queryIdsByCode(db, sql, promotionCodes);
+/** Returns a Map from each of `promotionCodes` that exists to its id. */
+export async function findPromotionIdsByCode(db, promotionCodes) {
+  const rows = await db.query(
+    'SELECT promotion_code, id FROM promotions WHERE promotion_code = ANY($1)',
+    [promotionCodes],
+  );
+  return new Map(rows.map(({ promotionCode, id }) => [promotionCode, id]));
 }
 
 /** Creates or replaces `promotions`, whose `promotionCode` values must be distinct. */
@@ -52,7 +52,7 @@ export async function upsertPromotions(db, promotions) {
   );
 }
 
-export function withdrawPromotion(db, promotionCode) {
+export function markPromotionWithdrawn(db, promotionCode) {
   return db.queryRow(
     'UPDATE promotions SET is_withdrawn = true WHERE promotion_code = $1 RETURNING id',
     [promotionCode],

@@ -1,13 +1,9 @@
 import { registerCsvImport } from '../../csv/importRoute.js';
-import { ApiError } from '../../errors/ApiError.js';
-import { createPageLoader } from '../../http/pagination.js';
-import { CURSOR, defineCollection, defineObject, NO_CONTENT } from '../../http/schemas.js';
-import { listPromotions, withdrawPromotion } from './adminQueries.js';
-import { getPromotion, publishPromotion } from './adminService.js';
+import { registerRecordRoutes } from '../../http/recordRoutes.js';
+import { findPromotionByCode, listPromotions, markPromotionWithdrawn } from './adminQueries.js';
+import { publishPromotion } from './adminService.js';
 import { PROMOTION_CSV_FORMAT } from './csvFormat.js';
 import { ADMIN_PROMOTION, PROMOTION_INPUT, PROMOTION_PARAMS } from './schemas.js';
-
-const loadPage = createPageLoader({ pageSize: 100, keySchemas: PROMOTION_PARAMS.properties });
 
 export function registerPromotionAdminRoutes(app, context) {
   const { db } = context;
@@ -25,38 +21,18 @@ export function registerPromotionAdminRoutes(app, context) {
     handler: (request) => publishPromotion(context, { ...request.body, ...request.params }),
   });
 
-  app.get('/admin/promotions', {
-    config: { access: 'admin' },
-    schema: {
-      summary: 'List the promotions, including future, ended and withdrawn ones',
-      querystring: defineObject({}, { cursor: CURSOR }),
-      response: { 200: defineCollection(ADMIN_PROMOTION) },
+  registerRecordRoutes(app, {
+    url: '/admin/promotions',
+    params: PROMOTION_PARAMS,
+    record: ADMIN_PROMOTION,
+    notFoundCode: 'PROMOTION_NOT_FOUND',
+    summaries: {
+      list: 'List the promotions, including future, ended and withdrawn ones',
+      read: 'Read a promotion',
+      withdraw: 'Withdraw a promotion, which also hides its flyer hotspots',
     },
-    handler: (request) => loadPage(request.query.cursor, (range) => listPromotions(db, range)),
-  });
-
-  app.get('/admin/promotions/:promotionCode', {
-    config: { access: 'admin' },
-    schema: {
-      summary: 'Read a promotion',
-      params: PROMOTION_PARAMS,
-      response: { 200: ADMIN_PROMOTION },
-    },
-    handler: (request) => getPromotion(context, request.params.promotionCode),
-  });
-
-  app.delete('/admin/promotions/:promotionCode', {
-    config: { access: 'admin' },
-    schema: {
-      summary: 'Withdraw a promotion',
-      description: 'Its flyer hotspots are hidden too. Publishing it again restores it.',
-      params: PROMOTION_PARAMS,
-      response: { 204: NO_CONTENT },
-    },
-    handler: async (request, reply) => {
-      const promotion = await withdrawPromotion(db, request.params.promotionCode);
-      if (!promotion) throw new ApiError('PROMOTION_NOT_FOUND', request.params);
-      return reply.code(204).send();
-    },
+    listRecords: (range) => listPromotions(db, range),
+    findRecord: (promotionCode) => findPromotionByCode(db, promotionCode),
+    withdrawRecord: (promotionCode) => markPromotionWithdrawn(db, promotionCode),
   });
 }

@@ -1,15 +1,12 @@
 import { normalizeEan, normalizeTags } from '@bilberry/domain';
 import { uniq } from 'es-toolkit/array';
-import { ApiError } from '../../errors/ApiError.js';
+import { runInTransaction } from '../../clients/transactions.js';
 import { enqueueOfferNotifications } from '../notifications/triggerService.js';
 import { listProductsByEans } from '../products/queries.js';
-import { findPromotionsByCode, findStoreIdsByCode, upsertPromotions } from './adminQueries.js';
-import {
-  assertPrices,
-  assertValidityPeriod,
-  resolveProductId,
-  resolveStoreIds,
-} from './validation.js';
+import { findStoreIdsByCode } from '../stores/queries.js';
+import { resolveStoreIds } from '../stores/validation.js';
+import { findPromotionByCode, upsertPromotions } from './adminQueries.js';
+import { assertPrices, assertValidityPeriod, resolveProductId } from './validation.js';
 
 /** Returns the ids of the stores and products that `promotions` name, as maps by code. */
 export async function loadReferences(db, promotions) {
@@ -35,18 +32,12 @@ export function buildPromotionRecord({ ean, storeCodes, ...promotion }, referenc
   };
 }
 
-export async function getPromotion({ db }, promotionCode) {
-  const [promotion] = await findPromotionsByCode(db, [promotionCode]);
-  if (!promotion) throw new ApiError('PROMOTION_NOT_FOUND', { promotionCode });
-  return promotion;
-}
-
 export async function publishPromotion(context, promotion) {
   const record = buildPromotionRecord(promotion, await loadReferences(context.db, [promotion]));
-  return context.db.runTransaction(async (transaction) => {
-    const transactionContext = { ...context, db: transaction };
-    await upsertPromotions(transaction, [record]);
+  return runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
+    await upsertPromotions(db, [record]);
     await enqueueOfferNotifications(transactionContext);
-    return getPromotion(transactionContext, promotion.promotionCode);
+    return findPromotionByCode(db, promotion.promotionCode);
   });
 }

@@ -1,7 +1,7 @@
 import { parseDateCell, parseEanCell, parseListCell, parseMoneyCell } from '../../csv/cells.js';
 import { EXTERNAL_CODE } from '../../http/schemas.js';
 import { enqueueOfferNotifications } from '../notifications/triggerService.js';
-import { findPromotionsByCode, upsertPromotions } from './adminQueries.js';
+import { listPromotionsByCodes, upsertPromotions } from './adminQueries.js';
 import { buildPromotionRecord, loadReferences } from './adminService.js';
 import { PROMOTION_INPUT } from './schemas.js';
 
@@ -9,7 +9,7 @@ const SCHEMAS = PROMOTION_INPUT.properties;
 
 async function savePromotionRows({ db }, { rows, mapRows }) {
   const promotionCodes = rows.map((row) => row.promotionCode);
-  const storedPromotions = await findPromotionsByCode(db, promotionCodes);
+  const storedPromotions = await listPromotionsByCodes(db, promotionCodes);
   const storedByCode = new Map(storedPromotions.map((stored) => [stored.promotionCode, stored]));
   const mergeRow = (row) => ({ ...storedByCode.get(row.promotionCode), ...row });
 

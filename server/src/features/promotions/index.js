@@ -1,11 +1,6 @@
-import { deletePromotionsEndedBefore } from './adminQueries.js';
 import { registerPromotionAdminRoutes } from './adminRoutes.js';
+import { purgePromotions } from './jobs.js';
 import { registerPromotionRoutes } from './routes.js';
-import { getRetentionStartDate } from './service.js';
-
-function purgePromotions({ db, clock }) {
-  return deletePromotionsEndedBefore(db, getRetentionStartDate(clock));
-}
 
 export const promotionsFeature = {
   routes: [registerPromotionRoutes, registerPromotionAdminRoutes],

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import { createProduct, createStore } from '../../../testing/factories.js';
 import { createPromotion, putPromotion } from '../../../testing/offers.js';
@@ -56,7 +57,7 @@ test('adds the product of a UPC-A code to the promotion', async () => {
 });
 
 test('answers 404 for an unknown storeId', async () => {
-  const response = await server.guest.get(`/promotions?storeId=${crypto.randomUUID()}`);
+  const response = await server.guest.get(`/promotions?storeId=${randomUUID()}`);
 
   assert.equal(response.json().code, 'STORE_NOT_FOUND');
 });

@@ -11,17 +11,9 @@ import {
   TAGS,
   UUID,
 } from '../../http/schemas.js';
-import { STORE } from '../stores/schemas.js';
+import { STORE, STORE_CODES } from '../stores/schemas.js';
 
 export const VALIDITY_PERIOD = { validFrom: DATE, validTo: DATE };
-
-export const STORE_CODES = allowNull(
-  defineArray(EXTERNAL_CODE, {
-    minItems: 1,
-    maxItems: 10_000,
-    description: 'Null or omitted means every store',
-  }),
-);
 
 export const STORE_QUERY = defineObject(
   {},

@@ -13,18 +13,6 @@ export function assertPrices({ price, wasPrice }) {
   }
 }
 
-/** Returns the ids of `storeCodes`, or undefined for every store. Throws for an unknown code. */
-export function resolveStoreIds(storeCodes, storeIdsByCode) {
-  return storeCodes?.map((storeCode) => {
-    if (storeIdsByCode.has(storeCode)) return storeIdsByCode.get(storeCode);
-    throw new InvalidValueError(
-      'storeCodes',
-      'must have only codes of published stores',
-      storeCode,
-    );
-  });
-}
-
 /** Returns the product id of the optional `ean`. Throws for an unknown one. */
 export function resolveProductId(ean, productIdsByEan) {
   if (!ean) return null;

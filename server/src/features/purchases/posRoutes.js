@@ -1,6 +1,6 @@
 import { recordPurchase } from './purchaseService.js';
 import { recordRefund } from './refundService.js';
-import { POINTS_CHANGE, PURCHASE_BODY, REFUND_BODY } from './schemas.js';
+import { POINTS_CHANGE, PURCHASE_INPUT, REFUND_INPUT } from './schemas.js';
 
 export function registerPurchasePosRoutes(app, context) {
   app.post('/pos/purchases', {
@@ -8,12 +8,12 @@ export function registerPurchasePosRoutes(app, context) {
     schema: {
       summary: 'Record a purchase and award its points',
       description: '`receiptId` is unique per store. A replay returns 200.',
-      body: PURCHASE_BODY,
+      body: PURCHASE_INPUT,
       response: { 200: POINTS_CHANGE, 201: POINTS_CHANGE },
     },
     handler: async (request, reply) => {
-      const purchase = await recordPurchase(context, request.body);
-      return reply.code(purchase.isReplay ? 200 : 201).send(purchase);
+      const { purchase, isReplay } = await recordPurchase(context, request.body);
+      return reply.code(isReplay ? 200 : 201).send(purchase);
     },
   });
 
@@ -22,12 +22,12 @@ export function registerPurchasePosRoutes(app, context) {
     schema: {
       summary: 'Refund part or all of a purchase and reverse its points in proportion',
       description: "`storeCode` is the receipt's store, within which `refundId` is unique.",
-      body: REFUND_BODY,
+      body: REFUND_INPUT,
       response: { 200: POINTS_CHANGE, 201: POINTS_CHANGE },
     },
     handler: async (request, reply) => {
-      const refund = await recordRefund(context, request.body);
-      return reply.code(refund.isReplay ? 200 : 201).send(refund);
+      const { refund, isReplay } = await recordRefund(context, request.body);
+      return reply.code(isReplay ? 200 : 201).send(refund);
     },
   });
 }

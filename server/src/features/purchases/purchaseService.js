@@ -1,23 +1,27 @@
 import { computeEarnedPoints, normalizeEan, removeDigitSeparators } from '@bilberry/domain';
 import { tzOffset } from '@date-fns/tz';
 import { addMinutes } from 'date-fns/addMinutes';
+import { omitBy } from 'es-toolkit/object';
+import { isNil } from 'es-toolkit/predicate';
 import { ApiError } from '../../errors/ApiError.js';
+import { IdempotencyConflictError } from '../../errors/IdempotencyConflictError.js';
 import { hashWithSecret } from '../../security/tokens.js';
 import { findPointsBalance } from '../loyalty/ledgerQueries.js';
-import { emitBalanceChange } from '../loyalty/ledgerService.js';
+import { emitBalanceChanged } from '../loyalty/ledgerService.js';
 import { normalizeAmount, sumAmounts } from './amounts.js';
 import { findPurchaseByReceipt, findPurchaseReferences, insertPurchase } from './posQueries.js';
 
 function normalizeLine({ desc, total, ean, qty, discount }) {
   const normalizedEan = ean && normalizeEan(ean);
-  return {
+  const line = {
     desc,
     total: normalizeAmount(total),
     discount: discount && normalizeAmount(discount),
     qty,
     ean,
-    ...(normalizedEan && normalizedEan !== ean && { normalizedEan }),
+    normalizedEan: normalizedEan === ean ? undefined : normalizedEan,
   };
+  return omitBy(line, isNil);
 }
 
 /** Returns the request in a fixed key order and number format, so that equal content hashes alike. */
@@ -28,8 +32,8 @@ function normalizeReceipt(receipt) {
     cardNumber: removeDigitSeparators(receipt.cardNumber),
     at: new Date(receipt.at),
     amount: normalizeAmount(receipt.amount),
-    points: receipt.points,
-    paymentId: receipt.paymentId,
+    points: receipt.points ?? undefined,
+    paymentId: receipt.paymentId ?? undefined,
     lines: receipt.lines.map(normalizeLine),
   };
 }
@@ -56,33 +60,29 @@ async function createPurchase(context, receipt, { storeId, timezone, cardId }) {
   if (!purchase) return undefined;
 
   const { id, userId, pointsBalance } = purchase;
-  emitBalanceChange(context, userId, { pointsBalance, purchaseId: id, paymentId, points });
+  emitBalanceChanged(context, userId, { pointsBalance, purchaseId: id, paymentId, points });
   return { id, points, pointsBalance };
 }
 
 async function replayPurchase({ db, config }, receipt, { id, points, cardId, contentHash }) {
   if (!contentHash.equals(hashReceipt(config, receipt))) {
-    const reason = `${receipt.receiptId} was already sent with other content`;
-    throw new ApiError('IDEMPOTENCY_CONFLICT', { parameter: 'receiptId', reason });
+    throw new IdempotencyConflictError('receiptId', receipt.receiptId);
   }
-  return { id, points, pointsBalance: await findPointsBalance(db, cardId), isReplay: true };
+  return { id, points, pointsBalance: await findPointsBalance(db, cardId) };
 }
 
-/** Records a receipt from the POS, once per `storeCode` and `receiptId`. */
+/** Records a receipt once per `storeCode` and `receiptId`. Returns `{ purchase, isReplay }`. */
 export async function recordPurchase(context, request) {
   const receipt = normalizeReceipt(request);
   const { storeCode, cardNumber } = receipt;
   const references = await findPurchaseReferences(context.db, receipt);
-  if (!references) {
-    const reason = `must be the code of a store, received ${storeCode}`;
-    throw new ApiError('STORE_NOT_FOUND', { parameter: 'storeCode', reason });
-  }
+  if (!references) throw new ApiError('STORE_NOT_FOUND', { storeCode });
 
   const newPurchase = references.cardId && (await createPurchase(context, receipt, references));
-  if (newPurchase) return newPurchase;
+  if (newPurchase) return { purchase: newPurchase, isReplay: false };
 
   // A replay succeeds even if the card has since been deleted with its account.
   const storedPurchase = await findPurchaseByReceipt(context.db, receipt);
   if (!storedPurchase) throw new ApiError('LOYALTY_CARD_NOT_FOUND', { cardNumber });
-  return replayPurchase(context, receipt, storedPurchase);
+  return { purchase: await replayPurchase(context, receipt, storedPurchase), isReplay: true };
 }

@@ -86,10 +86,10 @@ test('rejects an unknown storeCode', async () => {
   assert.equal(response.json().message, 'storeCode must be the code of a store, received X9');
 });
 
-test('sends the new balance to the socket of the cardholder', async (context) => {
+test('sends the new balance to the socket of the cardholder', async (testContext) => {
   const { user, receipt } = await prepareReceipt({ paymentId: 'P1' });
   const socket = await server.connectSocket(user.token);
-  context.after(() => socket.close());
+  testContext.after(() => socket.close());
   const eventPromise = once(socket, 'loyalty:changed');
 
   const { id } = await createPurchase(server, receipt);
@@ -150,4 +150,18 @@ test('rejects a refund of an unknown receiptId', async () => {
   const response = await refundPurchase(pos, { storeCode, receiptId: 'X9' }, { amount: '1.00' });
 
   assert.equal(response.json().code, 'RECEIPT_NOT_FOUND');
+});
+
+test('reads null in an optional field as omitted', async () => {
+  const { receipt } = await recordReceipt();
+  const lines = [{ ...receipt.lines[0], ean: null, qty: null, discount: null }];
+
+  const response = await pos.post('/pos/purchases', {
+    ...receipt,
+    points: null,
+    paymentId: null,
+    lines,
+  });
+
+  assert.equal(response.statusCode, 200);
 });

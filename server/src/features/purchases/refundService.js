@@ -1,6 +1,8 @@
 import { computeRefundedPoints, toDecimalString, toMinorUnits } from '@bilberry/domain';
 import { acquireLock } from '../../clients/database.js';
+import { runInTransaction } from '../../clients/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
+import { IdempotencyConflictError } from '../../errors/IdempotencyConflictError.js';
 import { findPointsBalance } from '../loyalty/ledgerQueries.js';
 import { appendLedgerEntry } from '../loyalty/ledgerService.js';
 import { normalizeAmount, sumAmounts } from './amounts.js';
@@ -30,18 +32,20 @@ async function createRefund(context, { refundId, storeCode, receiptId, amount })
 
 async function replayRefund({ db }, { refundId, receiptId, amount }, refund) {
   if (refund.receiptId !== receiptId || refund.amount !== normalizeAmount(amount)) {
-    const reason = `${refundId} was already sent with other content`;
-    throw new ApiError('IDEMPOTENCY_CONFLICT', { parameter: 'refundId', reason });
+    throw new IdempotencyConflictError('refundId', refundId);
   }
-  return { ...refund, pointsBalance: await findPointsBalance(db, refund.cardId), isReplay: true };
+  return { ...refund, pointsBalance: await findPointsBalance(db, refund.cardId) };
 }
 
-/** Records a refund from the POS, once per `storeCode` and `refundId`. */
+/** Records a refund once per `storeCode` and `refundId`. Returns `{ refund, isReplay }`. */
 export function recordRefund(context, request) {
-  return context.db.runTransaction(async (db) => {
+  return runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
     await acquireLock(db, `purchaseRefund:${request.storeCode}:${request.refundId}`);
     const storedRefund = await findRefund(db, request);
-    if (storedRefund) return replayRefund({ ...context, db }, request, storedRefund);
-    return createRefund({ ...context, db }, request);
+    const refund = storedRefund
+      ? await replayRefund(transactionContext, request, storedRefund)
+      : await createRefund(transactionContext, request);
+    return { refund, isReplay: Boolean(storedRefund) };
   });
 }

@@ -21,28 +21,28 @@ const LINE_TOTAL = {
   description: 'The amount after the discount. A voucher or a returned deposit is negative.',
 };
 
-const LINE_BODY = defineObject(
+const LINE_INPUT = defineObject(
   { desc: defineNonBlankText(200), total: LINE_TOTAL },
   {
-    ean: defineText(64),
-    qty: { type: 'number', minimum: -1_000_000, maximum: 1_000_000 },
-    discount: MONEY,
+    ean: allowNull(defineText(64)),
+    qty: allowNull({ type: 'number', minimum: -1_000_000, maximum: 1_000_000 }),
+    discount: allowNull(MONEY),
   },
 );
 
-export const PURCHASE_BODY = defineObject(
+export const PURCHASE_INPUT = defineObject(
   {
     receiptId: EXTERNAL_CODE,
     storeCode: EXTERNAL_CODE,
     cardNumber: CARD_NUMBER,
     at: INSTANT,
     amount: MONEY,
-    lines: defineArray(LINE_BODY, { maxItems: 1000 }),
+    lines: defineArray(LINE_INPUT, { maxItems: 1000 }),
   },
-  { points: defineInteger(0, MAX_POINTS), paymentId: EXTERNAL_CODE },
+  { points: allowNull(defineInteger(0, MAX_POINTS)), paymentId: allowNull(EXTERNAL_CODE) },
 );
 
-export const REFUND_BODY = defineObject({
+export const REFUND_INPUT = defineObject({
   refundId: EXTERNAL_CODE,
   storeCode: EXTERNAL_CODE,
   receiptId: EXTERNAL_CODE,

@@ -1,8 +1,6 @@
-import { defineObject, EXTERNAL_CODE } from '../../http/schemas.js';
+import { STORE_PARAMS } from '../stores/schemas.js';
 import { QUEUE_SETTINGS, QUEUE_SETTINGS_INPUT } from './schemas.js';
 import { configureQueue, getQueueSettings } from './settingsService.js';
-
-const STORE_PARAMS = defineObject({ storeCode: EXTERNAL_CODE });
 
 export function registerQueueAdminRoutes(app, context) {
   app.get('/admin/stores/:storeCode/queue', {

@@ -1,6 +1,8 @@
 import { getBookingStatus, getStoreDateTime, isOpenForSlot } from '@bilberry/domain';
 import { acquireLock } from '../../clients/database.js';
+import { runInTransaction } from '../../clients/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
+import { IdempotencyConflictError } from '../../errors/IdempotencyConflictError.js';
 import { generateToken } from '../../security/tokens.js';
 import { addUtcOffsets } from '../stores/utcOffsets.js';
 import {
@@ -62,15 +64,16 @@ async function bookSlot(context, { id, slotId, userId }) {
 
 /** Returns `{ booking, isReplay }`. `id` is the caller's idempotency key. */
 export function createBooking(context, { id, slotId, userId }) {
-  return context.db.runTransaction(async (transaction) => {
-    await acquireLock(transaction, `queueBooking:${id.toLowerCase()}`);
-    const booking = await findBooking(transaction, id);
+  return runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
+    await acquireLock(db, `queueBooking:${id.toLowerCase()}`);
+    const booking = await findBooking(db, id);
     if (!booking) {
-      await bookSlot({ ...context, db: transaction }, { id, slotId, userId });
-      return { booking: await findBooking(transaction, id), isReplay: false };
+      await bookSlot(transactionContext, { id, slotId, userId });
+      return { booking: await findBooking(db, id), isReplay: false };
     }
     if (booking.userId !== userId || booking.slotId !== slotId.toLowerCase()) {
-      throw new ApiError('IDEMPOTENCY_CONFLICT', { id });
+      throw new IdempotencyConflictError('id', id);
     }
     return { booking: applyCurrentStatus(booking, context.clock.now()), isReplay: true };
   });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createStore, createUser } from '../../../testing/factories.js';
+import { readInbox } from '../../../testing/notifications.js';
 import {
   createQueueBooking,
   createQueueStore,
@@ -19,8 +20,9 @@ function postCancellation(user, booking) {
   return user.post(`/queue-bookings/${booking.id}/cancel`);
 }
 
-function listNotifications(user) {
-  return server.db.query('SELECT kind, body FROM notifications WHERE user_id = $1', [user.id]);
+async function listNotifications(user) {
+  const { items } = await readInbox(user);
+  return items.map(({ kind, body }) => ({ kind, body }));
 }
 
 test('a cancelled slot of capacity 1 can be booked again by the same user', async () => {
@@ -63,6 +65,14 @@ test('requires slotCapacity the first time that a queue is switched on', async (
 
   assert.equal(response.statusCode, 400);
   assert.equal(response.json().details.parameter, 'slotCapacity');
+});
+
+test('keeps slotCapacity when a request has null for it', async () => {
+  const store = await createQueueStore(server, { slotCapacity: 7 });
+
+  const response = await putQueueSettings(server, store, { active: false, slotCapacity: null });
+
+  assert.equal(response.json().slotCapacity, 7);
 });
 
 test('keeps slotCapacity when a request omits it', async () => {

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { groupBy, partition } from 'es-toolkit/array';
 import { ApiError } from '../../errors/ApiError.js';
-import { createNotification } from '../notifications/service.js';
+import { storeNotifications } from '../notifications/service.js';
 import { addUtcOffsets } from '../stores/utcOffsets.js';
 import { findBooking, listActiveBookings, markBookingsCancelled } from './bookingQueries.js';
 import { emitBookingsChanged } from './bookingService.js';
@@ -48,9 +48,8 @@ async function cancelAndNotify(context, bookings, reason) {
   const bookingIds = bookings.map((booking) => booking.id);
   const cancelledIds = await markBookingsCancelled(context.db, { bookingIds, reason });
   const cancelledBookings = bookings.filter((booking) => cancelledIds.has(booking.id));
-  for (const booking of cancelledBookings) {
-    await createNotification(context, buildNotification(booking, reason));
-  }
+  const notifications = cancelledBookings.map((booking) => buildNotification(booking, reason));
+  await storeNotifications(context, notifications);
   const userIds = cancelledBookings.map((booking) => booking.userId);
   emitBookingsChanged(context, userIds);
 }

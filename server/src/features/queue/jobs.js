@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { markOverdueBookings } from './bookingQueries.js';
 import { deleteSlotsBefore } from './slotQueries.js';
 
@@ -9,5 +9,5 @@ export function markMissedBookings({ db, clock }) {
 }
 
 export function purgeQueueSlots({ db, clock }) {
-  return deleteSlotsBefore(db, subDays(clock.now(), RETENTION_DAYS));
+  return deleteSlotsBefore(db, subHours(clock.now(), RETENTION_DAYS * 24));
 }

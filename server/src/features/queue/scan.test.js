@@ -94,10 +94,10 @@ test('rejects an unknown ticketToken', async () => {
   assert.equal(describeOutcome(response), '404 TICKET_NOT_FOUND');
 });
 
-test("emits bookings:changed to the holder's socket", async (context) => {
+test("emits bookings:changed to the holder's socket", async (testContext) => {
   const { store, user, booking } = await createQueueBooking(server);
   const socket = await server.connectSocket(user.token);
-  context.after(() => socket.close());
+  testContext.after(() => socket.close());
   server.clock.setTime(booking.start);
   const eventPromise = once(socket, 'bookings:changed');
 

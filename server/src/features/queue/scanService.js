@@ -1,9 +1,11 @@
 import { getBookingStatus, isTicketValid } from '@bilberry/domain';
 import { acquireLock } from '../../clients/database.js';
+import { runInTransaction } from '../../clients/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
+import { IdempotencyConflictError } from '../../errors/IdempotencyConflictError.js';
+import { getStoreByCode } from '../stores/service.js';
 import { findBookingByScan, lockBookingByTicket, markBookingUsed } from './bookingQueries.js';
 import { emitBookingsChanged } from './bookingService.js';
-import { getQueueSettings } from './settingsService.js';
 
 const ERROR_CODES_BY_STATUS = {
   booked: 'TICKET_EARLY',
@@ -26,17 +28,18 @@ function assertAdmissible(booking, { storeId, now }) {
 
 /** Marks the booking of `ticketToken` as used. `scanId` is the store's idempotency key. */
 export async function scanTicket(context, { scanId, storeCode, ticketToken }) {
-  const { id: storeId } = await getQueueSettings(context, storeCode);
-  return context.db.runTransaction(async (transaction) => {
-    await acquireLock(transaction, `queueScan:${storeId}:${scanId}`);
-    const scannedBooking = await findBookingByScan(transaction, { storeId, scanId });
+  const { id: storeId } = await getStoreByCode(context, storeCode);
+  return runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
+    await acquireLock(db, `queueScan:${storeId}:${scanId}`);
+    const scannedBooking = await findBookingByScan(db, { storeId, scanId });
     if (scannedBooking?.ticketToken === ticketToken) return scannedBooking;
-    if (scannedBooking) throw new ApiError('IDEMPOTENCY_CONFLICT', { scanId });
+    if (scannedBooking) throw new IdempotencyConflictError('scanId', scanId);
 
-    const booking = await lockBookingByTicket(transaction, ticketToken);
+    const booking = await lockBookingByTicket(db, ticketToken);
     assertAdmissible(booking, { storeId, now: context.clock.now() });
-    await markBookingUsed(transaction, { bookingId: booking.id, scanId });
-    emitBookingsChanged({ ...context, db: transaction }, [booking.userId]);
+    await markBookingUsed(db, { bookingId: booking.id, scanId });
+    emitBookingsChanged(transactionContext, [booking.userId]);
     return { ...booking, status: 'used' };
   });
 }

@@ -45,7 +45,7 @@ export const ADMISSION = defineObject({ id: UUID, status: STATUS, ...SLOT_TIME }
 
 export const QUEUE_SETTINGS_INPUT = defineObject(
   { active: BOOLEAN },
-  { slotCapacity: defineInteger(1, MAX_SLOT_CAPACITY) },
+  { slotCapacity: allowNull(defineInteger(1, MAX_SLOT_CAPACITY)) },
 );
 
 export const QUEUE_SETTINGS = defineObject({

@@ -1,3 +1,4 @@
+import { runInTransaction } from '../../clients/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { cancelUnavailableBookings } from './cancellationService.js';
 import { findQueueSettings, updateQueueSettings } from './storeQueries.js';
@@ -15,9 +16,10 @@ export async function configureQueue(context, { storeCode, active, slotCapacity 
     const reason = 'is required the first time that active is true';
     throw new ApiError('INVALID_REQUEST', { parameter: 'slotCapacity', reason });
   }
-  return context.db.runTransaction(async (transaction) => {
-    const settings = await updateQueueSettings(transaction, { storeCode, active, slotCapacity });
-    if (!active) await cancelUnavailableBookings({ ...context, db: transaction }, [settings.id]);
+  return runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
+    const settings = await updateQueueSettings(db, { storeCode, active, slotCapacity });
+    if (!active) await cancelUnavailableBookings(transactionContext, [settings.id]);
     return settings;
   });
 }

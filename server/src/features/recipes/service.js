@@ -1,6 +1,7 @@
 import { normalizeTags, parseIngredientLine, RECIPE_LIMITS } from '@bilberry/domain';
 import { acquireLock } from '../../clients/database.js';
 import { ApiError } from '../../errors/ApiError.js';
+import { InvalidValueError } from '../../errors/InvalidValueError.js';
 import {
   countPersonalRecipes,
   deletePublishedRecipe,
@@ -23,10 +24,8 @@ function normalizeIngredient(ingredient, index) {
   if (typeof ingredient === 'string') return parseIngredientLine(ingredient);
   const { name, qty = null, maxQty = null, unit } = ingredient;
   if (maxQty !== null && (qty === null || maxQty <= qty)) {
-    throw new ApiError('INVALID_REQUEST', {
-      parameter: `ingredients.${index}.maxQty`,
-      reason: `must be greater than qty (${qty}), received ${maxQty}`,
-    });
+    const requirement = `must be greater than qty (${qty})`;
+    throw new InvalidValueError(`ingredients.${index}.maxQty`, requirement, maxQty);
   }
   return { name: name.trim(), qty, maxQty, unit: unit?.trim() || null };
 }
@@ -42,24 +41,35 @@ function normalizeRecipe(recipe) {
   };
 }
 
+/** Makes other writers of the chain's recipes wait until `transaction` ends. */
+export function lockPublishedRecipes(transaction) {
+  return acquireLock(transaction, 'publishedRecipes');
+}
+
+/** Stores the search document of the chain's `recipe`. */
+export function indexRecipe(transaction, recipe) {
+  const document = buildSearchDocument({ ...recipe, source: 'external' });
+  return upsertSearchDocument(transaction, { recipeId: recipe.id, document });
+}
+
 /** Creates or replaces the chain's recipe with `fields.externalId`. */
 export function publishRecipe({ db, clock, config }, fields) {
   const content = { ...normalizeRecipe(fields), now: clock.now() };
   return db.runTransaction(async (transaction) => {
-    const recipe = describeRecipe(config, await upsertPublishedRecipe(transaction, content));
-    await upsertSearchDocument(transaction, {
-      recipeId: recipe.id,
-      document: buildSearchDocument(recipe),
-    });
-    return recipe;
+    await lockPublishedRecipes(transaction);
+    const recipe = await upsertPublishedRecipe(transaction, content);
+    await indexRecipe(transaction, recipe);
+    return describeRecipe(config, recipe);
   });
 }
 
+/** Returns the deleted row, or undefined for an unknown `externalId`. */
 export function withdrawRecipe({ db }, externalId) {
   return db.runTransaction(async (transaction) => {
+    await lockPublishedRecipes(transaction);
     const recipe = await deletePublishedRecipe(transaction, externalId);
-    if (!recipe) throw new ApiError('RECIPE_NOT_FOUND', { externalId });
-    await upsertSearchDocument(transaction, { recipeId: recipe.id, document: null });
+    if (recipe) await upsertSearchDocument(transaction, { recipeId: recipe.id, document: null });
+    return recipe;
   });
 }
 

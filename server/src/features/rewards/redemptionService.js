@@ -1,9 +1,11 @@
 import { REDEMPTION_TTL_DAYS } from '@bilberry/domain';
 import { addHours } from 'date-fns/addHours';
 import { acquireLock } from '../../clients/database.js';
+import { runInTransaction } from '../../clients/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
+import { IdempotencyConflictError } from '../../errors/IdempotencyConflictError.js';
 import { generateDigits } from '../../security/tokens.js';
-import { appendLedgerEntry } from '../loyalty/ledgerService.js';
+import { appendLedgerEntry, assertUnusedReference } from '../loyalty/ledgerService.js';
 import { findLoyaltyCardByUser } from '../loyalty/queries.js';
 import { findActiveReward } from './queries.js';
 import { findRedemption, insertRedemption } from './redemptionQueries.js';
@@ -20,10 +22,12 @@ async function getRedeemableReward(db, { rewardId, pointsCost }) {
   return reward;
 }
 
-/** Debits `pointsCost`. The debit locks the card, and an overdraft rolls the transaction back. */
+/** Debits `pointsCost`. The debit locks the card, and a negative balance rolls it back. */
 async function reservePoints(context, { id, userId, pointsCost }) {
   const card = await findLoyaltyCardByUser(context.db, userId);
-  const entry = { cardId: card.id, kind: 'redemption', referenceId: id, points: -pointsCost };
+  const referenceId = id.toLowerCase();
+  const entry = { cardId: card.id, kind: 'redemption', referenceId, points: -pointsCost };
+  await assertUnusedReference(context, entry);
   const newBalance = await appendLedgerEntry(context, entry);
   if (newBalance < 0) {
     const pointsBalance = newBalance + pointsCost;
@@ -41,21 +45,22 @@ async function insertWithUnusedCode({ db, clock }, redemption) {
   }
 }
 
-/** Reserves the points for `rewardId` and creates a pending redemption, once per `id`. */
+/** Reserves the points for `rewardId` once per `id`. Returns `{ redemption, isReplay }`. */
 export function createRedemption(context, { id, userId, rewardId, pointsCost }) {
-  return context.db.runTransaction(async (db) => {
+  return runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
     await acquireLock(db, `redemption:${id.toLowerCase()}`);
     const storedRedemption = await findRedemption(db, id);
     if (storedRedemption) {
       const isSameRequest =
         storedRedemption.userId === userId && storedRedemption.rewardId === rewardId.toLowerCase();
-      if (!isSameRequest) throw new ApiError('IDEMPOTENCY_CONFLICT', { id });
-      return { ...storedRedemption, isReplay: true };
+      if (!isSameRequest) throw new IdempotencyConflictError('id', id);
+      return { redemption: storedRedemption, isReplay: true };
     }
 
     const reward = await getRedeemableReward(db, { rewardId, pointsCost });
-    await reservePoints({ ...context, db }, { id, userId, pointsCost: reward.pointsCost });
-    await insertWithUnusedCode({ ...context, db }, { id, userId, reward });
-    return findRedemption(db, id);
+    await reservePoints(transactionContext, { id, userId, pointsCost: reward.pointsCost });
+    await insertWithUnusedCode(transactionContext, { id, userId, reward });
+    return { redemption: await findRedemption(db, id), isReplay: false };
   });
 }

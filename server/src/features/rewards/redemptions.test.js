@@ -146,3 +146,14 @@ test('pages the redemptions', async () => {
 
   assert.equal(response.json().items.length, 2);
 });
+
+test("rejects the id of a deleted account's redemption", async () => {
+  const owner = await createCardholder(server, { pointsBalance: 500 });
+  const otherUser = await createCardholder(server, { pointsBalance: 500 });
+  const { id } = (await redeemReward(owner, reward.id)).json();
+  await owner.delete('/me');
+
+  const response = await redeemReward(otherUser, reward.id, { id });
+
+  assert.equal(response.json().code, 'IDEMPOTENCY_CONFLICT');
+});

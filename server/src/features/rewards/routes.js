@@ -10,7 +10,7 @@ import {
 import { listActiveRewards } from './queries.js';
 import { listRedemptions } from './redemptionQueries.js';
 import { createRedemption } from './redemptionService.js';
-import { REDEMPTION, REDEMPTION_BODY, REWARD } from './schemas.js';
+import { REDEMPTION, REDEMPTION_INPUT, REWARD } from './schemas.js';
 import { cancelRedemption } from './settlementService.js';
 
 const ID_PARAMS = defineObject({ id: UUID });
@@ -35,12 +35,16 @@ export function registerRewardRoutes(app, context) {
     schema: {
       summary: 'Reserve the points for a reward and get its redemption code',
       params: ID_PARAMS,
-      body: REDEMPTION_BODY,
+      body: REDEMPTION_INPUT,
       response: { 200: REDEMPTION, 201: REDEMPTION },
     },
     handler: async ({ userId, params, body }, reply) => {
-      const redemption = await createRedemption(context, { ...body, userId, rewardId: params.id });
-      return reply.code(redemption.isReplay ? 200 : 201).send(redemption);
+      const { redemption, isReplay } = await createRedemption(context, {
+        ...body,
+        userId,
+        rewardId: params.id,
+      });
+      return reply.code(isReplay ? 200 : 201).send(redemption);
     },
   });
 

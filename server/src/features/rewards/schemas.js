@@ -16,7 +16,7 @@ import { MAX_POINTS } from '../loyalty/schemas.js';
 
 const POINTS_COST = defineInteger(1, MAX_POINTS);
 
-export const REWARD_BODY = defineObject(
+export const REWARD_INPUT = defineObject(
   { name: defineNonBlankText(120), pointsCost: POINTS_COST },
   {
     description: { ...defineText(1000), default: '' },
@@ -35,7 +35,7 @@ export const REWARD = defineObject({
   active: BOOLEAN,
 });
 
-export const REDEMPTION_BODY = defineObject(
+export const REDEMPTION_INPUT = defineObject(
   { id: UUID },
   { pointsCost: { ...POINTS_COST, description: 'The cost shown. Any other cost is refused.' } },
 );

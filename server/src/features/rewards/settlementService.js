@@ -1,4 +1,5 @@
 import { removeDigitSeparators } from '@bilberry/domain';
+import { runInTransaction } from '../../clients/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { appendLedgerEntry } from '../loyalty/ledgerService.js';
 import { findLoyaltyCardByUser } from '../loyalty/queries.js';
@@ -11,13 +12,14 @@ import {
 
 /** Fails the redemption `id` and restores its points, if it is pending. Returns its current state. */
 function releaseRedemption(context, { id, failureReason }) {
-  return context.db.runTransaction(async (db) => {
+  return runInTransaction(context, async (transactionContext) => {
+    const { db } = transactionContext;
     const now = context.clock.now();
     const row = await settleRedemption(db, { id, status: 'failed', failureReason, now });
     if (row) {
       const card = await findLoyaltyCardByUser(db, row.userId);
       const entry = { cardId: card.id, kind: 'release', referenceId: id, points: row.points };
-      await appendLedgerEntry({ ...context, db }, entry);
+      await appendLedgerEntry(transactionContext, entry);
     }
     return findRedemption(db, id);
   });

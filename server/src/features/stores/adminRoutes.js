@@ -1,26 +1,10 @@
 import { registerCsvImport } from '../../csv/importRoute.js';
-import { createPageLoader } from '../../http/pagination.js';
-import {
-  CURSOR,
-  defineCollection,
-  defineObject,
-  EXTERNAL_CODE,
-  NO_CONTENT,
-} from '../../http/schemas.js';
-import {
-  getStoreByCode,
-  publishCategoryOrder,
-  publishStore,
-  withdrawStore,
-} from './adminService.js';
+import { registerRecordRoutes } from '../../http/recordRoutes.js';
+import { publishCategoryOrder, publishStore, withdrawStore } from './adminService.js';
 import { STORE_CSV_FORMAT } from './csvFormat.js';
-import { listStores } from './queries.js';
-import { ADMIN_STORE, CATEGORY_ORDER, STORE_INPUT } from './schemas.js';
+import { findStoreByCode, listStores } from './queries.js';
+import { ADMIN_STORE, CATEGORY_ORDER, STORE_INPUT, STORE_PARAMS } from './schemas.js';
 import { addUtcOffsets } from './utcOffsets.js';
-
-const STORE_PARAMS = defineObject({ storeCode: EXTERNAL_CODE });
-
-const loadStorePage = createPageLoader({ pageSize: 100, keySchemas: STORE_PARAMS.properties });
 
 export function registerStoreAdminRoutes(app, context) {
   const { db, clock } = context;
@@ -48,35 +32,19 @@ export function registerStoreAdminRoutes(app, context) {
     handler: (request) => publishCategoryOrder(context, { ...request.body, ...request.params }),
   });
 
-  app.get('/admin/stores', {
-    config: { access: 'admin' },
-    schema: {
-      summary: 'List the stores, withdrawn ones included',
-      querystring: defineObject({}, { cursor: CURSOR }),
-      response: { 200: defineCollection(ADMIN_STORE) },
+  registerRecordRoutes(app, {
+    url: '/admin/stores',
+    params: STORE_PARAMS,
+    record: ADMIN_STORE,
+    notFoundCode: 'STORE_NOT_FOUND',
+    summaries: {
+      list: 'List the stores, withdrawn ones included',
+      read: 'Read a store',
+      withdraw: 'Withdraw a store and cancel its bookings',
     },
-    handler: async (request) => {
-      const page = await loadStorePage(request.query.cursor, (range) => listStores(db, range));
-      return { ...page, items: page.items.map((store) => addUtcOffsets(store, clock.now())) };
-    },
-  });
-
-  app.get('/admin/stores/:storeCode', {
-    config: { access: 'admin' },
-    schema: { summary: 'Read a store', params: STORE_PARAMS, response: { 200: ADMIN_STORE } },
-    handler: (request) => getStoreByCode(context, request.params.storeCode),
-  });
-
-  app.delete('/admin/stores/:storeCode', {
-    config: { access: 'admin' },
-    schema: {
-      summary: 'Withdraw a store and cancel its bookings',
-      params: STORE_PARAMS,
-      response: { 204: NO_CONTENT },
-    },
-    handler: async (request, reply) => {
-      await withdrawStore(context, request.params.storeCode);
-      return reply.code(204).send();
-    },
+    listRecords: (range) => listStores(db, range),
+    findRecord: (storeCode) => findStoreByCode(db, storeCode),
+    withdrawRecord: (storeCode) => withdrawStore(context, storeCode),
+    describeRecord: (store) => addUtcOffsets(store, clock.now()),
   });
 }

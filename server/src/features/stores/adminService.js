@@ -1,23 +1,11 @@
 import { acquireLock } from '../../clients/database.js';
-import { ApiError } from '../../errors/ApiError.js';
+import { runInTransaction } from '../../clients/transactions.js';
 import { enqueueSpecialDayNotifications } from '../notifications/triggerService.js';
 import { cancelUnavailableBookings } from '../queue/cancellationService.js';
-import {
-  findStoreByCode,
-  markStoreWithdrawn,
-  updateCategoryOrder,
-  upsertStores,
-} from './queries.js';
+import { markStoreWithdrawn, updateCategoryOrder, upsertStores } from './queries.js';
 import { buildStoreSearchFields } from './searchFields.js';
-import { addUtcOffsets } from './utcOffsets.js';
+import { getStoreByCode } from './service.js';
 import { normalizeLabels, normalizeStore } from './validation.js';
-
-/** Returns the store with `storeCode`, withdrawn or not, or throws. */
-export async function getStoreByCode({ db, clock }, storeCode) {
-  const store = await findStoreByCode(db, storeCode);
-  if (!store) throw new ApiError('STORE_NOT_FOUND', { storeCode });
-  return addUtcOffsets(store, clock.now());
-}
 
 /** Makes other publishers of stores wait until `transaction` ends. */
 export function lockStores(transaction) {
@@ -38,18 +26,19 @@ export async function saveStores(context, stores) {
 
 export function publishStore(context, fields) {
   const store = normalizeStore(fields);
-  return context.db.runTransaction(async (db) => {
-    await lockStores(db);
-    await saveStores({ ...context, db }, [store]);
-    return getStoreByCode({ ...context, db }, store.storeCode);
+  return runInTransaction(context, async (transactionContext) => {
+    await lockStores(transactionContext.db);
+    await saveStores(transactionContext, [store]);
+    return getStoreByCode(transactionContext, store.storeCode);
   });
 }
 
+/** Returns the withdrawn row, or undefined for an unknown `storeCode`. */
 export function withdrawStore(context, storeCode) {
-  return context.db.runTransaction(async (db) => {
-    const store = await markStoreWithdrawn(db, storeCode);
-    if (!store) throw new ApiError('STORE_NOT_FOUND', { storeCode });
-    await cancelUnavailableBookings({ ...context, db }, [store.id]);
+  return runInTransaction(context, async (transactionContext) => {
+    const store = await markStoreWithdrawn(transactionContext.db, storeCode);
+    if (store) await cancelUnavailableBookings(transactionContext, [store.id]);
+    return store;
   });
 }
 

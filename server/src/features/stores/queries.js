@@ -1,4 +1,4 @@
-export const STORE_COLUMNS = `id, store_code, name, address, city, postal_code, lat, lng, timezone,
+const STORE_COLUMNS = `id, store_code, name, address, city, postal_code, lat, lng, timezone,
   departments, services, opening_hours, special_days, category_order, queue_active, is_withdrawn`;
 
 /** Returns the store with `storeId`, unless it is withdrawn. */
@@ -20,6 +20,14 @@ export function listStoresByIds(db, storeIds) {
 /** Returns the stores with `storeCodes`, withdrawn or not. */
 export function listStoresByCodes(db, storeCodes) {
   return db.query(`SELECT ${STORE_COLUMNS} FROM stores WHERE store_code = ANY($1)`, [storeCodes]);
+}
+
+/** Returns a Map from each of `storeCodes` that exists to its id. */
+export async function findStoreIdsByCode(db, storeCodes) {
+  const rows = await db.query('SELECT store_code, id FROM stores WHERE store_code = ANY($1)', [
+    storeCodes,
+  ]);
+  return new Map(rows.map(({ storeCode, id }) => [storeCode, id]));
 }
 
 export function listStores(db, { after, limit }) {

@@ -7,6 +7,7 @@ import {
   defineNonBlankText,
   defineObject,
   defineText,
+  EXTERNAL_CODE,
   INSTANT,
   INTEGER,
   STRING,
@@ -16,8 +17,8 @@ import { MAX_CATEGORY_LENGTH } from '../products/schemas.js';
 
 export const MAX_INTERVALS_PER_DAY = 6;
 
-const OPENING_TIME = { type: 'string', pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' };
-const CLOSING_TIME = { type: 'string', pattern: '^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$' };
+const OPENING_TIME = { type: 'string', pattern: '^([01][0-9]|2[0-3]):[0-5][0-9](:00)?$' };
+const CLOSING_TIME = { type: 'string', pattern: '^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)(:00)?$' };
 const LABELS = defineArray(defineNonBlankText(80), { maxItems: 50, default: [] });
 
 const OPENING_INTERVAL = defineObject({
@@ -70,3 +71,13 @@ export const ADMIN_STORE = defineObject({ ...STORE.properties, isWithdrawn: BOOL
 export const CATEGORY_ORDER = defineObject({
   categories: defineArray(defineNonBlankText(MAX_CATEGORY_LENGTH), { maxItems: 200 }),
 });
+
+export const STORE_PARAMS = defineObject({ storeCode: EXTERNAL_CODE });
+
+export const STORE_CODES = allowNull(
+  defineArray(EXTERNAL_CODE, {
+    minItems: 1,
+    maxItems: 10_000,
+    description: 'Null or omitted means every store',
+  }),
+);

@@ -131,3 +131,17 @@ test('announces a new special day to the users whose favourite the store is', as
 
   assert.deepEqual(await readInboxBodies(user), ['12 January (closed).']);
 });
+
+test('accepts times with seconds, as an SQL export writes them', async () => {
+  const store = await createStore(server, buildMondayHours(['08:00:00', '24:00:00']));
+
+  assert.deepEqual(store.openingHours, [{ weekday: 1, opens: '08:00', closes: '24:00' }]);
+});
+
+test('accepts a closed special day with null times', async () => {
+  const specialDays = [{ date: '2027-12-25', opens: null, closes: null, closed: true }];
+
+  const store = await createStore(server, { specialDays });
+
+  assert.deepEqual(store.specialDays, [{ date: '2027-12-25', closed: true }]);
+});

@@ -54,14 +54,19 @@ function assertSpecialDate(entries) {
   assertDayIntervals(entries, 'specialDays');
 }
 
+/** Returns `entry` with its times as HH:mm, and without those that are null. */
+function normalizeTimes(entry) {
+  return { ...entry, opens: entry.opens?.slice(0, 5), closes: entry.closes?.slice(0, 5) };
+}
+
 export function normalizeLabels(labels) {
   return uniq(labels.map((label) => label.trim()));
 }
 
 /** Returns `store` trimmed and with its hours in order, or throws INVALID_REQUEST. */
 export function normalizeStore(store) {
-  const openingHours = sortBy(store.openingHours, ['weekday', 'opens']);
-  const specialDays = sortBy(store.specialDays ?? [], ['date', 'opens']);
+  const openingHours = sortBy(store.openingHours.map(normalizeTimes), ['weekday', 'opens']);
+  const specialDays = sortBy(store.specialDays?.map(normalizeTimes) ?? [], ['date', 'opens']);
   for (const intervals of Object.values(groupBy(openingHours, ({ weekday }) => weekday))) {
     assertDayIntervals(intervals, 'openingHours');
   }
@@ -81,4 +86,13 @@ export function normalizeStore(store) {
     openingHours,
     specialDays,
   };
+}
+
+/** Returns the ids of `storeCodes`, or undefined for every store. Throws for an unknown code. */
+export function resolveStoreIds(storeCodes, storeIdsByCode) {
+  return storeCodes?.map((storeCode) => {
+    if (storeIdsByCode.has(storeCode)) return storeIdsByCode.get(storeCode);
+    const requirement = 'must have only codes of published stores';
+    throw new InvalidValueError('storeCodes', requirement, storeCode);
+  });
 }

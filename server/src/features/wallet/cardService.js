@@ -1,6 +1,7 @@
 import { chooseDefaultCard, isCardExpired, MAX_WALLET_CARD_COUNT } from '@bilberry/domain';
 import { acquireLock } from '../../clients/database.js';
 import { ApiError } from '../../errors/ApiError.js';
+import { InvalidValueError } from '../../errors/InvalidValueError.js';
 import { enqueueJob } from '../../jobs/queries.js';
 import {
   deleteWalletCard,
@@ -45,11 +46,11 @@ function assertBelowCardLimit(cards) {
 function assertReturnUrlAllowed({ CORS_ORIGINS }, returnUrl) {
   const url = URL.canParse(returnUrl) && new URL(returnUrl);
   if (url && (APP_PROTOCOLS.includes(url.protocol) || CORS_ORIGINS.includes(url.origin))) return;
-  const reason = `must be a link to the app or have an origin in CORS_ORIGINS, received ${returnUrl}`;
-  throw new ApiError('INVALID_REQUEST', { parameter: 'returnUrl', reason });
+  const requirement = 'must be a link to the app or have an origin in CORS_ORIGINS';
+  throw new InvalidValueError('returnUrl', requirement, returnUrl);
 }
 
-async function awaitGateway({ log }, responsePromise) {
+async function readGatewayResponse({ log }, responsePromise) {
   try {
     return await responsePromise;
   } catch (error) {
@@ -69,13 +70,19 @@ export async function createCardSetup(context, { userId, returnUrl }) {
   assertReturnUrlAllowed(config, returnUrl);
   assertBelowCardLimit(await listWalletCards(db, userId));
   const customerReference = await ensureCustomerReference(db, userId);
-  return awaitGateway(context, paymentGateway.createSetupSession({ customerReference, returnUrl }));
+  return readGatewayResponse(
+    context,
+    paymentGateway.createSetupSession({ customerReference, returnUrl }),
+  );
 }
 
 async function fetchOwnPaymentMethod(context, { userId, providerMethodId }) {
   const { db, paymentGateway } = context;
   const customerReference = await ensureCustomerReference(db, userId);
-  const method = await awaitGateway(context, paymentGateway.findPaymentMethod(providerMethodId));
+  const method = await readGatewayResponse(
+    context,
+    paymentGateway.findPaymentMethod(providerMethodId),
+  );
   if (method?.customerReference !== customerReference) throw new ApiError('PROVIDER_TOKEN_INVALID');
   return method;
 }
@@ -85,11 +92,16 @@ function enqueueDetachment({ db, clock }, providerMethodId) {
   return enqueueJob(db, { name: 'detachPaymentMethod', payload, runAt: clock.now() });
 }
 
+function findCardByMethod(cards, providerMethodId) {
+  return cards.find((card) => card.providerMethodId === providerMethodId);
+}
+
 function storeCard({ db, clock }, { userId, providerMethodId, method }) {
   const now = clock.now();
   return db.runTransaction(async (transaction) => {
     const cards = await lockWalletCards(transaction, userId);
-    const storedCard = cards.find((card) => card.providerMethodId === providerMethodId);
+    // A simultaneous request may have stored it during the gateway call.
+    const storedCard = findCardByMethod(cards, providerMethodId);
     if (storedCard) return { card: describeCard(storedCard, now), isReplay: true };
 
     assertBelowCardLimit(cards);
@@ -103,6 +115,9 @@ function storeCard({ db, clock }, { userId, providerMethodId, method }) {
 
 /** Stores the card that the gateway holds for `userId`, and returns `{ card, isReplay }`. */
 export async function addCard(context, { userId, providerMethodId }) {
+  const storedCard = findCardByMethod(await listCards(context, userId), providerMethodId);
+  if (storedCard) return { card: storedCard, isReplay: true };
+
   const method = await fetchOwnPaymentMethod(context, { userId, providerMethodId });
   try {
     return await storeCard(context, { userId, providerMethodId, method });

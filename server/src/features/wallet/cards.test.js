@@ -174,3 +174,13 @@ test('reports an unavailable gateway when a card setup starts', async (testConte
 
   assert.equal(response.json().code, 'PAYMENT_GATEWAY_UNAVAILABLE');
 });
+
+test('recognises a replayed provider token while the gateway is unavailable', async () => {
+  const user = await createUser(server);
+  const { providerToken } = await addWalletCard(user);
+  server.gateway.setFault('unavailable');
+
+  const response = await user.post('/wallet/cards', { providerToken });
+
+  assert.equal(response.statusCode, 200);
+});

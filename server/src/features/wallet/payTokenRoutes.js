@@ -23,7 +23,7 @@ export function registerPayTokenRoutes(app, context) {
   app.post('/wallet/pay-token', {
     schema: {
       summary: 'Create the single-use token of a pay QR, for the default card or cardId',
-      body: allowNull(defineObject({}, { cardId: UUID })),
+      body: allowNull(defineObject({}, { cardId: allowNull(UUID) })),
       response: { 201: NEW_PAY_TOKEN },
     },
     handler: async ({ userId, body }, reply) =>

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { createUser } from '../../../testing/factories.js';
-import { createPurchase } from '../../../testing/loyalty.js';
+import { createCardholder, createPurchase } from '../../../testing/loyalty.js';
 import {
   addWalletCard,
   createPayToken,
@@ -139,4 +139,23 @@ test('a payment can be replayed after its token is purged', async () => {
 
   assert.equal((await readToken(checkout)).statusCode, 404);
   assert.equal((await checkout.sendPayment()).json().status, 'approved');
+});
+
+test("a payment does not reveal a receipt that is on another user's loyalty card", async () => {
+  const checkout = await prepareCheckout(server);
+  await checkout.sendPayment();
+  const { cardNumber } = await createCardholder(server);
+  await createPurchase(server, { ...checkout.request, cardNumber });
+
+  const { purchaseId, points } = (await readToken(checkout)).json().payment;
+
+  assert.deepEqual({ purchaseId, points }, { purchaseId: null, points: null });
+});
+
+test('a cardId of null selects the default card', async () => {
+  const { user, card } = await prepareCheckout(server);
+
+  const token = await createPayToken(user, { cardId: null });
+
+  assert.equal(token.card.id, card.id);
 });
