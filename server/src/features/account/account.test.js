@@ -1,9 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { createActiveAccount, findTablesContaining } from '../../../testing/account.js';
 import { createUser, readSuccessBody } from '../../../testing/factories.js';
-import { syncList } from '../../../testing/lists.js';
+import { createList, syncList } from '../../../testing/lists.js';
 import { createCardholder, getPointsBalance, refundPurchase } from '../../../testing/loyalty.js';
 import { readInboxBodies } from '../../../testing/notifications.js';
 import { postBooking } from '../../../testing/queue.js';
@@ -15,6 +16,12 @@ async function createDeletedAccount() {
   const account = await createActiveAccount(server);
   assert.equal((await account.user.delete('/me')).statusCode, 204);
   return account;
+}
+
+async function waitUntilBlockedByLock() {
+  const sql = `SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  while (!(await server.db.queryRow(sql))) await setImmediate();
 }
 
 test("the export holds every feature's data", async () => {
@@ -134,4 +141,19 @@ test('signing up again with the same address starts empty', async () => {
 
   assert.equal(await getPointsBalance(newUser), 0);
   assert.deepEqual((await readSuccessBody(newUser.get('/purchases'))).items, []);
+});
+
+test('the deletion does not deadlock with a transaction that locks a list and then the user', async () => {
+  const user = await createUser(server);
+  const list = await createList(user);
+  let deletion;
+
+  await server.db.runTransaction(async (transaction) => {
+    await transaction.query('SELECT FROM lists WHERE id = $1 FOR UPDATE', [list.id]);
+    deletion = user.delete('/me').then((response) => response.statusCode);
+    await waitUntilBlockedByLock();
+    await transaction.query('SELECT FROM users WHERE id = $1 FOR KEY SHARE', [user.id]);
+  });
+
+  assert.equal(await deletion, 204);
 });

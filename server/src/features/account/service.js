@@ -1,3 +1,4 @@
+import { runWithLockRetry } from '../../clients/transactions.js';
 import { deleteChallengesByEmail, listSessions } from '../auth/queries.js';
 import { exportCookbooksData } from '../cookbooks/accountService.js';
 import { deleteListsData, exportListsData } from '../lists/accountService.js';
@@ -42,17 +43,20 @@ export async function exportAccount({ db, clock }, userId) {
   return data;
 }
 
-export async function deleteAccount(context, userId) {
-  await context.db.runTransaction(async (transaction) => {
-    const user = await lockUser(transaction, userId);
-    // A simultaneous request has deleted the account.
-    if (!user) return;
+async function deleteAccountData(context, userId) {
+  const user = await lockUser(context.db, userId);
+  // A simultaneous request has deleted the account.
+  if (!user) return;
 
-    for (const deleteFeatureData of DELETERS) {
-      await deleteFeatureData({ ...context, db: transaction }, userId);
-    }
-    await deleteChallengesByEmail(transaction, user.email);
-    await deleteUser(transaction, userId);
-  });
+  for (const deleteFeatureData of DELETERS) await deleteFeatureData(context, userId);
+  await deleteChallengesByEmail(context.db, user.email);
+  await deleteUser(context.db, userId);
+}
+
+export async function deleteAccount(context, userId) {
+  // This locks the user and then their records. A list sync or a payment locks them in reverse order.
+  await runWithLockRetry(context, (transactionContext) =>
+    deleteAccountData(transactionContext, userId),
+  );
   context.events.disconnectUser(userId);
 }
