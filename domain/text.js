@@ -1,3 +1,4 @@
+// Stored search data depends on this file. After a change, run `npm run db:rebuild-search`.
 import { deburr } from 'es-toolkit/string';
 import pluralize from 'pluralize';
 

@@ -1,3 +1,4 @@
+// Stored search data depends on this file. After a change, run `npm run db:rebuild-search`.
 import { listFoodNames, splitFoods } from './foodTerms.js';
 
 /** Recipes with at least this score are highlighted. */

@@ -1,3 +1,4 @@
+// Stored search data depends on this file. After a change, run `npm run db:rebuild-search`.
 import { splitSingularWords } from '../text.js';
 
 const normalizeTerm = (term) => splitSingularWords(term).join(' ');

@@ -2,6 +2,7 @@
 // is the length of that name: "Whole milk" gives 2_whole and 2_milk. A search can therefore ask for
 // the shortest names first and stop when its page is full, without reading every match.
 
+// Stored search data depends on this file. After a change, run `npm run db:rebuild-search`.
 import { listWordForms, normalizeText } from '@bilberry/domain';
 import { uniq } from 'es-toolkit/array';
 

@@ -1,3 +1,4 @@
+// Stored search data depends on this file. After a change, run `npm run db:rebuild-search`.
 import { splitWords } from '@bilberry/domain';
 
 const UMLAUT_SPELLINGS = { ä: 'ae', ö: 'oe', ü: 'ue' };
