@@ -49,13 +49,15 @@ export function buildWholeWordQueries(words) {
 /**
  * Returns tsquery literals from the best match to the worst: whole words in the name, prefixes in
  * the name, then prefixes in the name or brand. Each of `terms` lists the spellings of one word.
+ * A prefix is replaced by its words in `completionsByPrefix`, if it is there: the index can skip
+ * through the matches of a word, but reads all those of a prefix.
  */
-export function buildRankedQueries(terms) {
+export function buildRankedQueries(terms, completionsByPrefix) {
   const wholeWordTerms = terms.map((spellings) =>
     uniq(spellings.flatMap((word) => (isSignificantWord(word) ? listWordForms(word) : word))),
   );
   const prefixTerms = terms.map((spellings, index) => [
-    ...spellings.map((word) => `${word}:*`),
+    ...spellings.flatMap((word) => completionsByPrefix.get(word) ?? `${word}:*`),
     ...wholeWordTerms[index].filter((form) => !spellings.some((word) => form.startsWith(word))),
   ]);
   // One or two letters are the start of a word: "c" must not rank "Vitamin C" first.

@@ -3,6 +3,7 @@
 
 // As a parameter, the limit would make PostgreSQL plan every search anew.
 export const PAGE_SIZE = 20;
+const MAX_COMPLETION_COUNT = 4;
 
 /** Returns a page of the matches of the first of `rankedQueries`, then of the next. */
 export function listRankedProducts(db, rankedQueries) {
@@ -34,16 +35,21 @@ export function listCategorisedProducts(db, { queryLists, limit }) {
   );
 }
 
-/** Returns those of `prefixes` with which a word of the catalogue starts. */
-export async function listKnownPrefixes(db, prefixes) {
+/**
+ * Returns a Map from each of `prefixes` to the words of the catalogue that start with it. A prefix
+ * that starts no word is left out, and one with more than MAX_COMPLETION_COUNT words maps to null.
+ */
+export async function findCompletions(db, prefixes) {
   // chr(1114111) is the last code point. Unlike LIKE, a range uses the index for a variable prefix.
   const rows = await db.query(
-    `SELECT prefix FROM string_to_table($1, ' ') AS prefix,
-       LATERAL (SELECT FROM product_words WHERE word >= prefix AND word < prefix || chr(1114111)
-                ORDER BY word LIMIT 1) AS known_word`,
+    `SELECT prefix, CASE WHEN count(*) <= ${MAX_COMPLETION_COUNT} THEN json_agg(word) END AS words
+     FROM string_to_table($1, ' ') AS prefix,
+       LATERAL (SELECT word FROM product_words WHERE word >= prefix AND word < prefix || chr(1114111)
+                ORDER BY word LIMIT ${MAX_COMPLETION_COUNT + 1}) AS completion
+     GROUP BY prefix`,
     [prefixes.join(' ')],
   );
-  return rows.map(({ prefix }) => prefix);
+  return new Map(rows.map(({ prefix, words }) => [prefix, words]));
 }
 
 export async function insertProductWords(db, words) {

@@ -1,8 +1,8 @@
 import { listWordForms, normalizeEan } from '@bilberry/domain';
-import { intersection, partition, sortBy, uniq, uniqBy } from 'es-toolkit/array';
+import { partition, sortBy, uniq, uniqBy } from 'es-toolkit/array';
 import { findProductByEan } from './queries.js';
 import { buildRankedQueries, isSignificantWord, splitSearchWords } from './searchKeys.js';
-import { listKnownPrefixes, listRankedProducts, PAGE_SIZE } from './searchQueries.js';
+import { findCompletions, listRankedProducts, PAGE_SIZE } from './searchQueries.js';
 import { listSingleEdits } from './typos.js';
 
 const MAX_QUERY_WORD_COUNT = 10;
@@ -20,8 +20,8 @@ function sortProducts(products, queryWords) {
   ).flat();
 }
 
-async function findProducts(db, terms) {
-  const products = await listRankedProducts(db, buildRankedQueries(terms));
+async function findProducts(db, terms, completionsByPrefix) {
+  const products = await listRankedProducts(db, buildRankedQueries(terms, completionsByPrefix));
   return sortProducts(products, terms.flat().flatMap(listWordForms));
 }
 
@@ -33,13 +33,14 @@ function listCandidateSpellings(word) {
 /** Corrects the words that the catalogue lacks or, if it has them all, any of `words`. */
 async function findCorrectedProducts(db, words) {
   const candidateLists = words.map(listCandidateSpellings);
-  const knownPrefixes = await listKnownPrefixes(db, uniq(candidateLists.flat()));
-  const isKnown = (word) => knownPrefixes.includes(word);
+  const completionsByPrefix = await findCompletions(db, uniq(candidateLists.flat()));
+  const isKnown = (word) => completionsByPrefix.has(word);
   const hasUnknownWord = !words.every(isKnown);
   const terms = words.map((word, index) =>
-    hasUnknownWord && isKnown(word) ? [word] : intersection(candidateLists[index], knownPrefixes),
+    hasUnknownWord && isKnown(word) ? [word] : candidateLists[index].filter(isKnown),
   );
-  return terms.some((spellings) => spellings.length === 0) ? [] : findProducts(db, terms);
+  if (terms.some((spellings) => spellings.length === 0)) return [];
+  return findProducts(db, terms, completionsByPrefix);
 }
 
 /** A few matches may be only the products whose names have the same typo. */
@@ -62,7 +63,9 @@ export async function searchProducts({ db }, query) {
   const words = uniq(splitSearchWords(query)).slice(0, MAX_QUERY_WORD_COUNT);
   if (words.length === 0) return [];
   const terms = words.map((word) => [word]);
-  const products = await findProducts(db, terms);
+  // With one word there is no second list of matches to skip through.
+  const completionsByPrefix = words.length > 1 ? await findCompletions(db, words) : new Map();
+  const products = await findProducts(db, terms, completionsByPrefix);
   if (!shouldCorrectQuery(words, products.length)) return products;
 
   const correctedProducts = await findCorrectedProducts(db, words);
