@@ -12,6 +12,8 @@ import { startWalletTestServer } from '../testing/wallet.js';
 import { API_KEY_ROLES } from './features/apiKeys/service.js';
 
 const PUBLIC_ROUTES = [
+  'GET /.well-known/apple-app-site-association',
+  'GET /.well-known/assetlinks.json',
   'GET /config',
   'GET /flyers',
   'GET /flyers/{flyerId}',

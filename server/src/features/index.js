@@ -1,5 +1,6 @@
 import { accountFeature } from './account/index.js';
 import { announcementsFeature } from './announcements/index.js';
+import { appLinksFeature } from './appLinks/index.js';
 import { attemptsFeature } from './attempts/index.js';
 import { authFeature } from './auth/index.js';
 import { cookbooksFeature } from './cookbooks/index.js';
@@ -32,6 +33,7 @@ import { walletFeature } from './wallet/index.js';
 export const FEATURES = [
   accountFeature,
   announcementsFeature,
+  appLinksFeature,
   attemptsFeature,
   authFeature,
   cookbooksFeature,

@@ -1,0 +1,3 @@
+import { registerAppLinkRoutes } from './routes.js';
+
+export const appLinksFeature = { routes: [registerAppLinkRoutes] };
