@@ -1,6 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 import { buildInbox, buildNotification } from '../screens/notifications/testing';
 import { createMemoryStorage } from '../testing/memoryStorage';
 import { createPushService } from './push';
@@ -133,7 +134,7 @@ test('creates the channels before the prompt, which Android otherwise skips', as
 
   await createService().push.requestPermission();
 
-  expect(channelCount).toBe(5);
+  expect(channelCount).toBe(Platform.select({ android: 5, ios: 0 }));
 });
 
 test('registers no background task where the system restricts them', async () => {

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 const { DEFAULT, HIGH } = Notifications.AndroidImportance;
 
@@ -23,8 +24,9 @@ export function configureForegroundDisplay() {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 }
 
-export function createChannels() {
-  return Promise.all(
+export async function createChannels() {
+  if (Platform.OS !== 'android') return;
+  await Promise.all(
     Object.entries(CHANNELS).map(([kind, channel]) =>
       Notifications.setNotificationChannelAsync(kind, channel),
     ),
