@@ -46,7 +46,7 @@ test('library with long names', async ({ openApp, createShopper, admin }) => {
   await captureScreen(page, 'recipes-cookbook');
   await pressButton(page, 'Rename');
   await captureScreen(page, 'recipes-cookbook-rename');
-  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Close');
   await openRecipe(page, 'Great-aunt');
   await captureScreen(page, 'recipes-detail-long');
 });

@@ -31,7 +31,12 @@ export function NotificationEffects() {
   useInbox({ skip: !isSignedIn });
 
   useEffect(() => {
-    if (isSignedIn && isOnline) push.register().then(updatePushToken);
+    if (!isSignedIn || !isOnline) return;
+    // The inbox works without a registration, and the next reconnection tries again.
+    push
+      .register()
+      .then(updatePushToken)
+      .catch((error) => console.warn(`Push registration failed: ${error.message}`));
   }, [push, updatePushToken, isSignedIn, isOnline]);
 
   const handleReceive = useEffectEvent((notification) => {

@@ -6,9 +6,17 @@ import { useStyles } from './styles';
 
 /**
  * A FlatList of `items`, which is undefined until `query` has data. It adds pull to refresh, the
- * loading state, `emptyState` and, for an infinite query, paging.
+ * loading state, `emptyState` and, for an infinite query, paging. `isSegmented` removes the gap
+ * between rows, for CardSegments.
  */
-export function QueryList({ query, items, emptyState, contentContainerStyle, ...props }) {
+export function QueryList({
+  query,
+  items,
+  emptyState,
+  isSegmented,
+  contentContainerStyle,
+  ...props
+}) {
   const styles = useStyles();
 
   function loadNextPage() {
@@ -18,7 +26,7 @@ export function QueryList({ query, items, emptyState, contentContainerStyle, ...
   return (
     <FlatList
       data={items}
-      contentContainerStyle={[styles.content, contentContainerStyle]}
+      contentContainerStyle={[styles.content, !isSegmented && styles.spaced, contentContainerStyle]}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       ListEmptyComponent={items ? emptyState : <QueryFallback query={query} />}

@@ -1,5 +1,6 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ spacing }) => ({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  content: { flexGrow: 1, padding: spacing.lg },
+  spaced: { gap: spacing.md },
 }));

@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
-import { Button, RequestBanner, Text } from '../../../components';
+import { Button, FormField, RequestBanner, Text } from '../../../components';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { useUpdateUserMutation } from '../../../utils/session/api';
-import { DisplayNameField } from '../DisplayNameField';
+import { DISPLAY_NAME_FIELD_PROPS } from '../displayNameField';
 
 export function NameStep() {
   const { control, handleSubmit } = useForm({ defaultValues: { displayName: '' } });
@@ -18,7 +18,14 @@ export function NameStep() {
         What should we call you? Your name appears on your card and on lists you share.
       </Text>
       <RequestBanner requests={[nameUpdate]} />
-      <DisplayNameField control={control} onSubmitEditing={() => nameUpdate.submit()} />
+      <FormField
+        {...DISPLAY_NAME_FIELD_PROPS}
+        control={control}
+        name="displayName"
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={() => nameUpdate.submit()}
+      />
       <Button
         label="Start shopping"
         isPending={nameUpdate.isPending}

@@ -1,5 +1,5 @@
-import { ScrollView, View } from 'react-native';
-import { Chip, SearchField } from '../../../components';
+import { View } from 'react-native';
+import { Chip, ChipGroup, SearchField } from '../../../components';
 import { useStyles } from './styles';
 
 /** The controls of a `filter` from `useOfferFilter`. */
@@ -8,19 +8,9 @@ export function OfferFilter({ filter }) {
   const { searchText, setSearchText, categories, category, setCategory } = filter;
   return (
     <View style={styles.filter}>
-      <SearchField
-        placeholder="Search offers"
-        value={searchText}
-        onChangeText={setSearchText}
-        style={styles.searchField}
-      />
+      <SearchField placeholder="Search offers" value={searchText} onChangeText={setSearchText} />
       {categories.length > 1 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.chips}
-        >
+        <ChipGroup isScrollable>
           <Chip label="All" isSelected={category === null} onPress={() => setCategory(null)} />
           {categories.map((name) => (
             <Chip
@@ -30,7 +20,7 @@ export function OfferFilter({ filter }) {
               onPress={() => setCategory(name === category ? null : name)}
             />
           ))}
-        </ScrollView>
+        </ChipGroup>
       )}
     </View>
   );

@@ -33,6 +33,7 @@ export function OfferList({ query, filter, today, onOpen }) {
       items={query.data && matches}
       emptyState={<NoMatches filter={filter} />}
       keyboardDismissMode="on-drag"
+      isSegmented
       contentContainerStyle={styles.list}
       renderItem={({ item, index }) => (
         <PromotionRow

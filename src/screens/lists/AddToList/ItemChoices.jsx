@@ -1,5 +1,4 @@
-import { Fragment } from 'react';
-import { Card, Divider, SectionTitle, Text } from '../../../components';
+import { RowCard, SectionTitle, Text } from '../../../components';
 import { ChoiceRow } from '../ChoiceRow';
 import { ItemImage } from '../ItemImage';
 
@@ -21,28 +20,26 @@ export function ItemChoices({ items, onChange }) {
   return (
     <>
       <SectionTitle title="Items" action={items.length > 1 ? selectAllAction : undefined} />
-      <Card isFlush>
+      <RowCard>
         {items.map((item, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
-            <ChoiceRow
-              role="checkbox"
-              isChecked={item.isSelected}
-              image={item.imageUrl ? <ItemImage url={item.imageUrl} /> : null}
-              title={item.text}
-              hint={item.note}
-              trailing={
-                item.qty > 1 && (
-                  <Text variant="strong" color="onSurfaceVariant">
-                    ×{item.qty}
-                  </Text>
-                )
-              }
-              onPress={() => toggleItem(item)}
-            />
-          </Fragment>
+          <ChoiceRow
+            key={index}
+            role="checkbox"
+            isChecked={item.isSelected}
+            image={item.imageUrl ? <ItemImage url={item.imageUrl} /> : null}
+            title={item.text}
+            hint={item.note}
+            trailing={
+              item.qty > 1 && (
+                <Text variant="strong" color="onSurfaceVariant">
+                  ×{item.qty}
+                </Text>
+              )
+            }
+            onPress={() => toggleItem(item)}
+          />
         ))}
-      </Card>
+      </RowCard>
     </>
   );
 }

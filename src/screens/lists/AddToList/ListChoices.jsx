@@ -1,5 +1,4 @@
-import { Fragment } from 'react';
-import { Card, Divider } from '../../../components';
+import { RowCard } from '../../../components';
 import { ChoiceRow } from '../ChoiceRow';
 import { formatListSummary } from '../formatting';
 
@@ -12,14 +11,16 @@ export function ListChoices({ lists, listId, onChange }) {
     onPress: () => onChange(id),
   });
   return (
-    <Card isFlush role="radiogroup" aria-label="List">
+    <RowCard role="radiogroup" aria-label="List">
       {lists.map((list) => (
-        <Fragment key={list.id}>
-          <ChoiceRow title={list.name} hint={formatListSummary(list)} {...getRowProps(list.id)} />
-          <Divider />
-        </Fragment>
+        <ChoiceRow
+          key={list.id}
+          title={list.name}
+          hint={formatListSummary(list)}
+          {...getRowProps(list.id)}
+        />
       ))}
       <ChoiceRow title="A new list" {...getRowProps(NEW_LIST_ID)} />
-    </Card>
+    </RowCard>
   );
 }

@@ -2,10 +2,10 @@ import { MAX_LIST_NAME_LENGTH } from '@bilberry/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, Screen, SectionTitle, Skeleton, useToast } from '../../../components';
+import { Button, FormField, Screen, SectionTitle, Skeleton, useToast } from '../../../components';
 import { useServices } from '../../../services/useServices';
 import { formatCount } from '../../../utils/formatting';
-import { NameField } from '../NameField';
+import { NAME_RULES } from '../nameRules';
 import { selectLastEditedListId } from '../store/cacheSlice';
 import { addItems, createList } from '../store/edits';
 import { useLists } from '../useLists';
@@ -60,8 +60,11 @@ export function AddToList({ navigation, route }) {
         <ListChoices lists={lists} listId={list?.id ?? NEW_LIST_ID} onChange={setChosenListId} />
       )}
       {!list && !isLoading && (
-        <NameField
+        <FormField
           control={control}
+          name="name"
+          rules={NAME_RULES}
+          returnKeyType="done"
           label="Name of your new list"
           maxLength={MAX_LIST_NAME_LENGTH}
           selectTextOnFocus

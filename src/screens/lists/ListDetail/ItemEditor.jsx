@@ -1,9 +1,16 @@
 import { MAX_ITEM_NOTE_LENGTH, MAX_ITEM_QTY, MAX_ITEM_TEXT_LENGTH } from '@bilberry/domain';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button, ButtonRow, FormField, FormModal, Stepper, Text } from '../../../components';
-import { useDiscardConfirmation } from '../../../components/molecules/DialogHost/useDiscardPrompt';
-import { NameField } from '../NameField';
+import {
+  Button,
+  ButtonRow,
+  FormField,
+  FormModal,
+  Stepper,
+  Text,
+  useDiscardConfirmation,
+} from '../../../components';
+import { NAME_RULES } from '../nameRules';
 import { OfferChoices } from './OfferChoices';
 import { useStyles } from './styles';
 
@@ -39,9 +46,11 @@ export function ItemEditor({ item, actions, onClose }) {
       }
     >
       {!item.productId && (
-        <NameField
+        <FormField
           control={control}
           name="text"
+          rules={NAME_RULES}
+          returnKeyType="done"
           label="Item name"
           maxLength={MAX_ITEM_TEXT_LENGTH}
         />

@@ -1,6 +1,5 @@
-import { Fragment } from 'react';
 import { useController } from 'react-hook-form';
-import { Card, Divider, Notice, Text } from '../../../components';
+import { Notice, RowCard, Text } from '../../../components';
 import { useMoneyFormatter } from '../../../utils/config';
 import { formatCalendarDate } from '../../../utils/formatting';
 import { ChoiceRow } from '../ChoiceRow';
@@ -27,19 +26,17 @@ export function OfferChoices({ control, item }) {
   return (
     <>
       <Text variant="label">Choose an offer</Text>
-      <Card isFlush role="radiogroup" aria-label="Choose an offer">
+      <RowCard role="radiogroup" aria-label="Choose an offer">
         {candidates.map((candidate) => (
-          <Fragment key={candidate.id}>
-            <ChoiceRow
-              role="radio"
-              isChecked={field.value === candidate.id}
-              title={candidate.label}
-              hint={describeTerms(candidate)}
-              trailing={<PriceBadge price={candidate.price} />}
-              onPress={() => field.onChange(candidate.id)}
-            />
-            <Divider />
-          </Fragment>
+          <ChoiceRow
+            key={candidate.id}
+            role="radio"
+            isChecked={field.value === candidate.id}
+            title={candidate.label}
+            hint={describeTerms(candidate)}
+            trailing={<PriceBadge price={candidate.price} />}
+            onPress={() => field.onChange(candidate.id)}
+          />
         ))}
         <ChoiceRow
           role="radio"
@@ -47,7 +44,7 @@ export function OfferChoices({ control, item }) {
           title="None of these"
           onPress={() => field.onChange(null)}
         />
-      </Card>
+      </RowCard>
     </>
   );
 }

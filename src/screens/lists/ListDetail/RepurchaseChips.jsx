@@ -1,8 +1,7 @@
 import { createNameMatcher } from '@bilberry/domain';
 import { useMemo } from 'react';
-import { ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Chip, Text } from '../../../components';
+import { Chip, ChipGroup, Text } from '../../../components';
 import { useCachedQuery } from '../../../utils/http/useCachedQuery';
 import { selectUser } from '../../../utils/session/slice';
 import { convertProductToAddition } from '../additions';
@@ -32,13 +31,7 @@ export function RepurchaseChips({ items, isHidden, onAdd }) {
   if (isHidden || products.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
-      style={styles.chipScroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipGroup isScrollable style={styles.chips}>
       <Text variant="caption">Buy again</Text>
       {products.map((product) => (
         <Chip
@@ -49,6 +42,6 @@ export function RepurchaseChips({ items, isHidden, onAdd }) {
           onPress={() => onAdd(convertProductToAddition(product))}
         />
       ))}
-    </ScrollView>
+    </ChipGroup>
   );
 }

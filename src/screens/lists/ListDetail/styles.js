@@ -44,8 +44,7 @@ export const useStyles = createStyles(({ colors, spacing }) => ({
     backgroundColor: colors.error,
   },
   addBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  chipScroller: { marginHorizontal: -spacing.lg, marginTop: -spacing.xs },
-  chips: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  chips: { marginTop: -spacing.xs },
   results: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
   resultsContent: { padding: spacing.lg },
   result: {

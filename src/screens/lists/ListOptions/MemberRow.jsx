@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Divider, IconButton, Text } from '../../../components';
+import { IconButton, Text } from '../../../components';
 import { formatInstant } from '../../../utils/formatting';
 import { formatMemberName } from '../formatting';
 import { useStyles } from './styles';
@@ -9,31 +9,28 @@ export function MemberRow({ member, isCurrentUser, onRemove }) {
   const name = formatMemberName(member);
   const [initial] = name.toUpperCase();
   return (
-    <>
-      <View style={styles.member}>
-        <View aria-hidden style={styles.avatar}>
-          <Text variant="subtitle" color="primary" allowFontScaling={false}>
-            {initial}
-          </Text>
-        </View>
-        <View style={styles.texts}>
-          <Text variant="strong" numberOfLines={2}>
-            {isCurrentUser ? `${name} (you)` : name}
-          </Text>
-          <Text variant="caption">
-            {member.role === 'owner' ? 'Owner' : `Joined ${formatInstant(member.joinedAt, 'date')}`}
-          </Text>
-        </View>
-        {onRemove && (
-          <IconButton
-            icon="person-remove-outline"
-            color="error"
-            label={`Remove ${name}`}
-            onPress={() => onRemove(member)}
-          />
-        )}
+    <View style={styles.member}>
+      <View aria-hidden style={styles.avatar}>
+        <Text variant="subtitle" color="primary" allowFontScaling={false}>
+          {initial}
+        </Text>
       </View>
-      <Divider />
-    </>
+      <View style={styles.texts}>
+        <Text variant="strong" numberOfLines={2}>
+          {isCurrentUser ? `${name} (you)` : name}
+        </Text>
+        <Text variant="caption">
+          {member.role === 'owner' ? 'Owner' : `Joined ${formatInstant(member.joinedAt, 'date')}`}
+        </Text>
+      </View>
+      {onRemove && (
+        <IconButton
+          icon="person-remove-outline"
+          color="error"
+          label={`Remove ${name}`}
+          onPress={() => onRemove(member)}
+        />
+      )}
+    </View>
   );
 }

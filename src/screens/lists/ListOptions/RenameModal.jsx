@@ -1,7 +1,8 @@
 import { MAX_LIST_NAME_LENGTH, sanitizeLine } from '@bilberry/domain';
 import { useDispatch } from 'react-redux';
+import { TextPromptModal } from '../../../components';
 import { useRenameListMutation } from '../api';
-import { NameModal } from '../NameModal';
+import { NAME_RULES } from '../nameRules';
 import { flushList, syncList } from '../store/sync';
 
 export function RenameModal({ list, onClose }) {
@@ -12,14 +13,14 @@ export function RenameModal({ list, onClose }) {
     await dispatch(flushList(list.id));
     await renameList({ listId: list.id, name: sanitizeLine(name, MAX_LIST_NAME_LENGTH) }).unwrap();
     await dispatch(syncList(list.id, { isForced: true }));
-    onClose();
   }
 
   return (
-    <NameModal
+    <TextPromptModal
       title="Rename list"
       label="List name"
-      initialName={list.name}
+      initialText={list.name}
+      rules={NAME_RULES}
       maxLength={MAX_LIST_NAME_LENGTH}
       selectTextOnFocus
       submitLabel="Save"

@@ -1,7 +1,7 @@
 import { MAX_LIST_MEMBER_COUNT } from '@bilberry/domain';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { Card, Divider, Screen, SectionTitle, SettingsRow } from '../../../components';
+import { RowCard, Screen, SectionTitle, SettingsRow } from '../../../components';
 import { ListGate } from '../ListGate';
 import { ShareModal } from '../ShareModal';
 import { selectUserId } from '../store/selectors';
@@ -23,7 +23,7 @@ function OptionsContent({ list, sync }) {
   return (
     <Screen title="List options" subtitle={list.name} requests={[listRemoval, memberRemoval, sync]}>
       <SectionTitle title={`Members · ${list.members.length}`} />
-      <Card isFlush>
+      <RowCard>
         {list.members.map((member) => (
           <MemberRow
             key={member.userId}
@@ -43,33 +43,27 @@ function OptionsContent({ list, sync }) {
           disabled={isFull}
           onPress={() => setModalName('share')}
         />
-      </Card>
+      </RowCard>
       <SectionTitle title="List" />
-      <Card isFlush>
+      <RowCard>
         <SettingsRow icon="create-outline" title="Rename" onPress={() => setModalName('rename')} />
         {list.members.length > 1 && (
-          <>
-            <Divider />
-            <SettingsRow
-              icon="exit-outline"
-              title="Leave list"
-              onPress={confirmLeaving}
-              {...removalRowProps}
-            />
-          </>
+          <SettingsRow
+            icon="exit-outline"
+            title="Leave list"
+            onPress={confirmLeaving}
+            {...removalRowProps}
+          />
         )}
         {isOwner && (
-          <>
-            <Divider />
-            <SettingsRow
-              icon="trash-outline"
-              title="Delete list"
-              onPress={confirmDeletion}
-              {...removalRowProps}
-            />
-          </>
+          <SettingsRow
+            icon="trash-outline"
+            title="Delete list"
+            onPress={confirmDeletion}
+            {...removalRowProps}
+          />
         )}
-      </Card>
+      </RowCard>
       {modalName === 'share' && <ShareModal list={list} onClose={closeModal} />}
       {modalName === 'rename' && <RenameModal list={list} onClose={closeModal} />}
     </Screen>

@@ -1,9 +1,16 @@
 import { MAX_LIST_NAME_LENGTH } from '@bilberry/domain';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Button, ButtonRow, EmptyState, QueryList, Screen } from '../../../components';
+import {
+  Button,
+  ButtonRow,
+  EmptyState,
+  QueryList,
+  Screen,
+  TextPromptModal,
+} from '../../../components';
 import { formatCount } from '../../../utils/formatting';
-import { NameModal } from '../NameModal';
+import { NAME_RULES } from '../nameRules';
 import { createList } from '../store/edits';
 import { useLists } from '../useLists';
 import { ListCard } from './ListCard';
@@ -52,10 +59,11 @@ export function Lists({ navigation }) {
         }
       />
       {isCreating && (
-        <NameModal
+        <TextPromptModal
           title="New list"
           label="List name"
           placeholder="Weekly shop"
+          rules={NAME_RULES}
           maxLength={MAX_LIST_NAME_LENGTH}
           submitLabel="Create list"
           onSubmit={createAndOpenList}

@@ -1,10 +1,17 @@
 import { MAX_ITEM_TEXT_LENGTH } from '@bilberry/domain';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { Button, ButtonRow, PermissionPrompt, Screen, Text } from '../../../components';
+import {
+  Button,
+  ButtonRow,
+  PermissionPrompt,
+  Screen,
+  Text,
+  TextPromptModal,
+} from '../../../components';
 import { useServices } from '../../../services/useServices';
 import { usePermission } from '../../../utils/hooks/usePermission';
-import { NameModal } from '../NameModal';
+import { NAME_RULES } from '../nameRules';
 import { BarcodeModal } from './BarcodeModal';
 import { ScannedItem } from './ScannedItem';
 import { useStyles } from './styles';
@@ -19,11 +26,6 @@ export function Scanner({ navigation, route }) {
   const permission = usePermission(barcodeScanner);
   const scanning = useScanning(listId);
   const [isTyping, setIsTyping] = useState(false);
-
-  function addTypedBarcode(ean) {
-    setIsTyping(false);
-    scanning.addBarcode(ean);
-  }
 
   return (
     <Screen
@@ -58,11 +60,14 @@ export function Scanner({ navigation, route }) {
           />
         </ScrollView>
       )}
-      {isTyping && <BarcodeModal onSubmit={addTypedBarcode} onClose={() => setIsTyping(false)} />}
+      {isTyping && (
+        <BarcodeModal onSubmit={scanning.addBarcode} onClose={() => setIsTyping(false)} />
+      )}
       {scanning.unknownEan !== null && !isTyping && (
-        <NameModal
+        <TextPromptModal
           title="We don't know this product"
           label="Item name"
+          rules={NAME_RULES}
           maxLength={MAX_ITEM_TEXT_LENGTH}
           submitLabel="Add as free text"
           onSubmit={scanning.addUnknownProduct}
@@ -71,7 +76,7 @@ export function Scanner({ navigation, route }) {
           <Text color="onSurfaceVariant">
             Barcode {scanning.unknownEan} is not in our catalogue. Give it a name to add it anyway.
           </Text>
-        </NameModal>
+        </TextPromptModal>
       )}
     </Screen>
   );

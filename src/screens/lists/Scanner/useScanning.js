@@ -41,11 +41,7 @@ export function useScanning(listId) {
     else lookUpBarcode(ean);
   }
 
-  function addUnknownProduct(text) {
-    addItem({ text, ean: unknownEan });
-    setUnknownEan(null);
-  }
-
+  const addUnknownProduct = (text) => addItem({ text, ean: unknownEan });
   const dismissUnknownProduct = () => setUnknownEan(null);
   return {
     addedItem,

@@ -7,8 +7,16 @@ import {
   removeDigitSeparators,
 } from '@bilberry/domain';
 import { useForm } from 'react-hook-form';
-import { Button, Card, FormField, Notice, Screen, Text, useToast } from '../../../components';
-import { useDiscardPrompt } from '../../../components/molecules/DialogHost/useDiscardPrompt';
+import {
+  Button,
+  Card,
+  FormField,
+  Notice,
+  Screen,
+  Text,
+  useDiscardPrompt,
+  useToast,
+} from '../../../components';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { useLinkLoyaltyCardMutation } from '../api';
 import { formatPoints } from '../formatting';

@@ -1,6 +1,6 @@
 import { countMissingPoints } from '@bilberry/domain';
 import { useNavigation } from '@react-navigation/native';
-import { Card, Divider, SettingsRow } from '../../../components';
+import { RowCard, SettingsRow } from '../../../components';
 import { useMoneyFormatter } from '../../../utils/config';
 import { useRedemptions, useRewards } from '../../rewards/api';
 import { usePurchases } from '../../statement/api';
@@ -36,27 +36,25 @@ export function CardLinks({ card }) {
   const rewardsHint = useRewardsHint(card.pointsBalance);
   const statementHint = useStatementHint();
   return (
-    <Card isFlush>
+    <RowCard>
       <SettingsRow
         icon="gift-outline"
         title="Rewards"
         hint={rewardsHint}
         onPress={() => navigation.navigate('Rewards')}
       />
-      <Divider />
       <SettingsRow
         icon="receipt-outline"
         title="Statement"
         hint={statementHint}
         onPress={() => navigation.navigate('Statement')}
       />
-      <Divider />
       <SettingsRow
         icon="card-outline"
         title="I already have a card"
         hint={describeLinkedCards(card.linkedCardNumbers)}
         onPress={() => navigation.navigate('LinkCard')}
       />
-    </Card>
+    </RowCard>
   );
 }

@@ -6,7 +6,6 @@ import { openTab } from '../../../utils/navigation';
 import { loyaltyApi } from '../api';
 import { formatPoints, formatPointsChange } from '../formatting';
 import { useLoyaltyCard } from '../useLoyaltyCard';
-import { useStyles } from './styles';
 
 const ROW_PROPS_BY_KIND = {
   purchase: { title: 'Purchase', icon: 'basket-outline' },
@@ -33,7 +32,6 @@ function LedgerRow({ entry }) {
 }
 
 export function PointsHistory({ navigation }) {
-  const styles = useStyles();
   const card = useLoyaltyCard().data;
   const query = useCachedQuery(loyaltyApi.endpoints.getLedgerEntries);
   const entries = getPagedItems(query.data);
@@ -48,7 +46,7 @@ export function PointsHistory({ navigation }) {
       <QueryList
         query={query}
         items={entries}
-        contentContainerStyle={styles.list}
+        isSegmented
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
             <LedgerRow entry={item} />

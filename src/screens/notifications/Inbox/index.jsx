@@ -73,7 +73,7 @@ export function Inbox({ navigation }) {
         items={notifications && buildRows(notifications, now)}
         keyExtractor={(row) => row.notification.id}
         renderItem={renderRow}
-        contentContainerStyle={styles.list}
+        isSegmented
         ListHeaderComponent={notifications?.length > 0 ? PermissionNotice : null}
         emptyState={
           <EmptyState

@@ -1,7 +1,6 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  list: { gap: 0 },
   notice: { marginBottom: spacing.md },
   sectionTitle: { marginBottom: spacing.md },
   laterSectionTitle: { marginTop: spacing.lg },

@@ -1,9 +1,8 @@
-import { Fragment } from 'react';
 import {
   Card,
-  Divider,
   PermissionPrompt,
   QueryFallback,
+  RowCard,
   Screen,
   SettingsRow,
   Text,
@@ -49,26 +48,24 @@ export function NotificationSettings() {
       )}
       {preferences ? (
         <>
-          <Card isFlush>
-            {toggles.map(({ kind, title, hint }, index) => (
-              <Fragment key={kind}>
-                {index > 0 && <Divider />}
-                <SettingsRow
-                  icon={KIND_APPEARANCES[kind].icon}
-                  title={title}
-                  hint={hint}
-                  control={
-                    <Toggle
-                      label={title}
-                      value={preferences[kind]}
-                      disabled={permission.isDenied}
-                      onValueChange={(isOn) => updatePreferences({ [kind]: isOn })}
-                    />
-                  }
-                />
-              </Fragment>
+          <RowCard>
+            {toggles.map(({ kind, title, hint }) => (
+              <SettingsRow
+                key={kind}
+                icon={KIND_APPEARANCES[kind].icon}
+                title={title}
+                hint={hint}
+                control={
+                  <Toggle
+                    label={title}
+                    value={preferences[kind]}
+                    disabled={permission.isDenied}
+                    onValueChange={(isOn) => updatePreferences({ [kind]: isOn })}
+                  />
+                }
+              />
             ))}
-          </Card>
+          </RowCard>
           <ProfileNotice preferences={preferences} />
           <Text variant="caption">
             We always tell you if a store cancels your booking. We never use your purchases to

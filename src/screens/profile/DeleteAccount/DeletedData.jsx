@@ -1,9 +1,9 @@
-import { Card, Divider, SettingsRow } from '../../../components';
+import { RowCard, SettingsRow } from '../../../components';
 import { formatCount } from '../../../utils/formatting';
 
 export function DeletedData({ pointsBalance }) {
   return (
-    <Card isFlush>
+    <RowCard>
       <SettingsRow
         icon="gift-outline"
         title={
@@ -11,24 +11,21 @@ export function DeletedData({ pointsBalance }) {
         }
         hint="With your statement and any rewards you have not collected"
       />
-      <Divider />
       <SettingsRow
         icon="list-outline"
         title="The lists you own"
         hint="Items you added to other people's lists stay, without your name"
       />
-      <Divider />
       <SettingsRow
         icon="restaurant-outline"
         title="Your recipes and cookbooks"
         hint="With their photos"
       />
-      <Divider />
       <SettingsRow
         icon="ticket-outline"
         title="Your bookings and saved cards"
         hint="Upcoming bookings are cancelled"
       />
-    </Card>
+    </RowCard>
   );
 }

@@ -1,5 +1,4 @@
-import { Fragment } from 'react';
-import { Button, Card, Divider, Notice, SettingsRow } from '../../../components';
+import { Button, Notice, RowCard, SettingsRow } from '../../../components';
 import { formatCount } from '../../../utils/formatting';
 
 export function SharedLists({ lists, onHandOver }) {
@@ -10,26 +9,24 @@ export function SharedLists({ lists, onHandOver }) {
         icon="warning-outline"
         message="Your shared lists will be deleted for everyone, unless you hand them over first."
       />
-      <Card isFlush>
-        {lists.map((list, index) => (
-          <Fragment key={list.id}>
-            {index > 0 && <Divider />}
-            <SettingsRow
-              icon="people-outline"
-              title={list.name}
-              hint={formatCount(list.memberCount, 'member')}
-              control={
-                <Button
-                  label="Hand over"
-                  aria-label={`Hand over ${list.name}`}
-                  variant="outlined"
-                  onPress={() => onHandOver(list)}
-                />
-              }
-            />
-          </Fragment>
+      <RowCard>
+        {lists.map((list) => (
+          <SettingsRow
+            key={list.id}
+            icon="people-outline"
+            title={list.name}
+            hint={formatCount(list.memberCount, 'member')}
+            control={
+              <Button
+                label="Hand over"
+                aria-label={`Hand over ${list.name}`}
+                variant="outlined"
+                onPress={() => onHandOver(list)}
+              />
+            }
+          />
         ))}
-      </Card>
+      </RowCard>
     </>
   );
 }

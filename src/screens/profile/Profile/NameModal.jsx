@@ -1,31 +1,17 @@
-import { useForm } from 'react-hook-form';
-import { Button, FormModal } from '../../../components';
-import { useDiscardConfirmation } from '../../../components/molecules/DialogHost/useDiscardPrompt';
-import { useSubmission } from '../../../utils/http/useSubmission';
+import { TextPromptModal } from '../../../components';
 import { useUpdateUserMutation } from '../../../utils/session/api';
-import { DisplayNameField } from '../../auth/DisplayNameField';
+import { DISPLAY_NAME_FIELD_PROPS } from '../../auth/displayNameField';
 
 export function NameModal({ displayName, onClose }) {
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { displayName } });
-  const confirmClose = useDiscardConfirmation(formState.isDirty, onClose);
   const [updateUser] = useUpdateUserMutation();
-  const nameUpdate = useSubmission(
-    handleSubmit(async (values) => {
-      await updateUser(values).unwrap();
-      onClose();
-    }),
-  );
-
   return (
-    <FormModal
+    <TextPromptModal
+      {...DISPLAY_NAME_FIELD_PROPS}
       title="Change your name"
-      onClose={confirmClose}
-      requests={[nameUpdate]}
-      footer={
-        <Button label="Save" isPending={nameUpdate.isPending} onPress={() => nameUpdate.submit()} />
-      }
-    >
-      <DisplayNameField control={control} onSubmitEditing={() => nameUpdate.submit()} />
-    </FormModal>
+      initialText={displayName}
+      submitLabel="Save"
+      onSubmit={(text) => updateUser({ displayName: text }).unwrap()}
+      onClose={onClose}
+    />
   );
 }

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
   Button,
-  Card,
-  Divider,
+  RowCard,
   Screen,
   SectionTitle,
   SettingsRow,
@@ -39,7 +38,7 @@ export function Profile({ navigation }) {
       <SectionTitle title="Your shopping" />
       <ShoppingSettings user={user} />
       <SectionTitle title="Your privacy" />
-      <Card isFlush>
+      <RowCard>
         <SettingsRow
           icon="sparkles-outline"
           title={SUGGESTIONS_LABEL}
@@ -52,7 +51,6 @@ export function Profile({ navigation }) {
             />
           }
         />
-        <Divider />
         <SettingsRow
           icon="download-outline"
           title="Download my data"
@@ -60,14 +58,13 @@ export function Profile({ navigation }) {
           aria-busy={dataExport.isPending}
           onPress={() => dataExport.submit()}
         />
-        <Divider />
         <SettingsRow
           icon="trash-outline"
           tone="error"
           title="Delete my account"
           onPress={() => navigation.navigate('DeleteAccount')}
         />
-      </Card>
+      </RowCard>
       <Button label="Sign out" icon="log-out-outline" variant="outlined" onPress={confirmSignOut} />
       <Text variant="caption" isCentered>
         Bilberry version {appVersion}

@@ -85,7 +85,7 @@ export function Bookings({ navigation, route }) {
         )}
         ListHeaderComponent={query.data && header}
         ListHeaderComponentStyle={[styles.header, bookings.length === 0 && styles.emptyHeader]}
-        contentContainerStyle={styles.list}
+        isSegmented
       />
     </Screen>
   );

@@ -1,7 +1,6 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ spacing }) => ({
-  list: { gap: 0 },
   header: { gap: spacing.md, marginBottom: spacing.sm },
   emptyHeader: { flexGrow: 1 },
   ticketSummary: { flexDirection: 'row', gap: spacing.sm },

@@ -44,6 +44,17 @@ test('shows why a name was refused', async () => {
   expect(await screen.findByText('Already used.')).toBeVisible();
 });
 
+test('keeps a typed name when the user declines to discard it', async () => {
+  await openCookbook();
+  await pressButton('Rename');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Baking');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Baking');
+});
+
 test('restores a removed recipe with Undo', async () => {
   await openCookbook({
     [`DELETE ${ENTRY_PATH}`]: { ...COOKBOOK, recipeIds: [] },

@@ -77,7 +77,7 @@ export function CookbookDetail({ navigation, route }) {
       {isRenaming && (
         <CookbookNameModal
           title="Rename cookbook"
-          initialName={cookbook.name}
+          initialText={cookbook.name}
           submitLabel="Save"
           onSubmit={(name) => renameCookbook({ id: cookbook.id, name }).unwrap()}
           onClose={() => setIsRenaming(false)}

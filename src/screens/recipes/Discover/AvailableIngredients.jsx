@@ -1,5 +1,4 @@
-import { SectionTitle } from '../../../components';
-import { ChipGroup } from '../ChipGroup';
+import { ChipGroup, SectionTitle } from '../../../components';
 import { AvailableChips, SuggestionChips } from './IngredientChips';
 import { useIngredientSuggestions } from './useIngredientSuggestions';
 

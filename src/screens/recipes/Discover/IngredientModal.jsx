@@ -1,13 +1,19 @@
 import { normalizeText, RECIPE_LIMITS } from '@bilberry/domain';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, FormField, FormModal, IconButton, SectionTitle } from '../../../components';
+import {
+  Button,
+  ChipGroup,
+  FormField,
+  FormModal,
+  IconButton,
+  SectionTitle,
+} from '../../../components';
 import {
   ingredientAdded,
   ingredientsCleared,
   selectAvailableIngredients,
 } from '../availableIngredientsSlice';
-import { ChipGroup } from '../ChipGroup';
 import { AvailableChips, SuggestionChips } from './IngredientChips';
 import { useIngredientSuggestions } from './useIngredientSuggestions';
 

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Chip, EmptyState, RequestBanner, SearchField } from '../../../components';
+import { Chip, ChipGroup, EmptyState, RequestBanner, SearchField } from '../../../components';
 import { useDebouncedValue } from '../../../utils/hooks/useDebouncedValue';
 import { selectAvailableIngredients } from '../availableIngredientsSlice';
-import { ChipGroup } from '../ChipGroup';
 import { RecipeGrid } from '../RecipeGrid';
 import { useSectionStyles } from '../sectionStyles';
 import { TagChips } from '../TagChips';

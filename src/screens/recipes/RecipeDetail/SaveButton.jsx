@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { Button, Card, Icon, SettingsRow } from '../../../components';
+import { Button, Icon, RowCard, SettingsRow } from '../../../components';
 import { formatCount } from '../../../utils/formatting';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { selectIsSignedIn } from '../../../utils/session/slice';
@@ -36,12 +36,13 @@ function SaveModal({ cookbooks, recipeId, onClose }) {
   return (
     <NewCookbookModal
       title="Save to a cookbook"
-      fieldLabel="New cookbook"
+      label="New cookbook"
+      isOptional={cookbooks.length > 0}
       recipeId={recipeId}
       requests={[update]}
       onClose={onClose}
     >
-      {cookbooks.length > 0 && <Card isFlush>{cookbooks.map(renderCookbook)}</Card>}
+      {cookbooks.length > 0 && <RowCard>{cookbooks.map(renderCookbook)}</RowCard>}
     </NewCookbookModal>
   );
 }

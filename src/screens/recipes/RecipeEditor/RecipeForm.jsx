@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import {
   Button,
   ButtonRow,
+  ChipGroup,
   FormField,
   Screen,
   SectionTitle,
   Stepper,
   Text,
 } from '../../../components';
-import { ChipGroup } from '../ChipGroup';
 import { TagChips } from '../TagChips';
 import { createDraft, limitLength, validateTitle } from './draft';
 import { IngredientFields } from './IngredientFields';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useConfirmation, useToast } from '../../../components';
-import { useDiscardPrompt } from '../../../components/molecules/DialogHost/useDiscardPrompt';
+import { useConfirmation, useDiscardPrompt, useToast } from '../../../components';
 import { useServices } from '../../../services/useServices';
 import { ignoreNotFoundError } from '../../../utils/http/errors';
 import { useSubmission } from '../../../utils/http/useSubmission';

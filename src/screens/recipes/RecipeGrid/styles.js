@@ -1,8 +1,6 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  row: { marginHorizontal: -spacing.md / 2 },
-  cell: { width: '50%', paddingHorizontal: spacing.md / 2 },
   card: { flexGrow: 1 },
   photo: { width: '100%', aspectRatio: 1.6 },
   details: { gap: spacing.xs, padding: spacing.md },

@@ -1,12 +1,19 @@
 import { DIETARY_TAGS, TASTE_TAGS } from '@bilberry/domain';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { Button, Card, Screen, SectionTitle, Text, useToast } from '../../../components';
-import { useDiscardPrompt } from '../../../components/molecules/DialogHost/useDiscardPrompt';
+import {
+  Button,
+  Card,
+  ChipGroup,
+  Screen,
+  SectionTitle,
+  Text,
+  useDiscardPrompt,
+  useToast,
+} from '../../../components';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { useUpdateUserMutation } from '../../../utils/session/api';
 import { selectUser } from '../../../utils/session/slice';
-import { ChipGroup } from '../ChipGroup';
 import { TagChips } from '../TagChips';
 
 const SECTIONS = [

@@ -1,6 +1,6 @@
 import { REDEMPTION_TTL_DAYS } from '@bilberry/domain';
 import { View } from 'react-native';
-import { Card, Divider, RemoteImage, Screen, SettingsRow, Text } from '../../../components';
+import { Card, RemoteImage, RowCard, Screen, SettingsRow, Text } from '../../../components';
 import { formatPoints } from '../../loyalty/formatting';
 import { useLoyaltyCard } from '../../loyalty/useLoyaltyCard';
 import { Affordability } from '../Affordability';
@@ -12,19 +12,18 @@ import { useRedemptionRequest } from './useRedemptionRequest';
 
 function CollectionTerms() {
   return (
-    <Card isFlush>
+    <RowCard>
       <SettingsRow
         icon="storefront-outline"
         title="Collect in any store"
         hint={`Show your code at the checkout within ${REDEMPTION_TTL_DAYS} days.`}
       />
-      <Divider />
       <SettingsRow
         icon="refresh-outline"
         title="Nothing to lose"
         hint="Cancel, or leave it uncollected, and your points come back."
       />
-    </Card>
+    </RowCard>
   );
 }
 

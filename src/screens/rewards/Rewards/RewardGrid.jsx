@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
-import { Card, EmptyState, QueryList, RemoteImage, Text } from '../../../components';
+import { View } from 'react-native';
+import { Card, EmptyState, QueryGrid, RemoteImage, Text } from '../../../components';
 import { formatPoints } from '../../loyalty/formatting';
 import { Affordability } from '../Affordability';
 import { useStyles } from './styles';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 function RewardCard({ reward, card }) {
   const styles = useStyles();
@@ -31,20 +29,11 @@ function RewardCard({ reward, card }) {
 }
 
 export function RewardGrid({ query, rewards, card }) {
-  const styles = useStyles();
-  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
   return (
-    <QueryList
-      key={columnCount}
+    <QueryGrid
       query={query}
       items={rewards}
-      numColumns={columnCount}
-      contentContainerStyle={styles.grid}
-      renderItem={({ item }) => (
-        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-          <RewardCard reward={item} card={card} />
-        </View>
-      )}
+      renderItem={({ item }) => <RewardCard reward={item} card={card} />}
       emptyState={
         <EmptyState
           icon="gift-outline"

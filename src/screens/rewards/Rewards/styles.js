@@ -2,8 +2,6 @@ import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ spacing }) => ({
   tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-  grid: { paddingHorizontal: spacing.lg - spacing.md / 2 },
-  cell: { paddingHorizontal: spacing.md / 2 },
   rewardCard: { flexGrow: 1 },
   rewardImage: { width: '100%', aspectRatio: 3 / 2 },
   rewardBody: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },

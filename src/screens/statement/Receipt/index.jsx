@@ -40,7 +40,7 @@ export function Receipt({ route }) {
       <QueryList
         query={query}
         items={purchase?.lines}
-        contentContainerStyle={styles.list}
+        isSegmented
         ListHeaderComponent={summary}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === purchase.lines.length - 1}>

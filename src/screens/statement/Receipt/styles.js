@@ -3,7 +3,6 @@ import { createStyles } from '../../../theme';
 const IMAGE_SIZE = 32;
 
 export const useStyles = createStyles(({ radii, spacing }) => ({
-  list: { gap: 0 },
   summary: { marginBottom: spacing.md },
   line: {
     flexDirection: 'row',

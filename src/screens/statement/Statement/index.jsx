@@ -47,7 +47,7 @@ export function Statement({ navigation }) {
         query={{ ...query, refetch }}
         items={purchases}
         renderItem={renderPurchase}
-        contentContainerStyle={styles.list}
+        isSegmented
         ListHeaderComponent={hasSummary ? <SpendingSummary summary={summaryQuery.data} /> : null}
         emptyState={
           <EmptyState

@@ -1,7 +1,6 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ spacing }) => ({
-  list: { gap: 0 },
   monthHeading: { marginTop: spacing.lg, marginBottom: spacing.sm },
   row: {
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Button, Card, Divider, EmptyState, SettingsRow, Text } from '../../../components';
+import { Button, EmptyState, RowCard, SettingsRow, Text } from '../../../components';
 import { useServices } from '../../../services/useServices';
 import { useMoneyFormatter } from '../../../utils/config';
 import { formatCount } from '../../../utils/formatting';
@@ -42,15 +42,14 @@ function ApprovalDetails({ payment }) {
 
   return (
     <>
-      <Card isFlush>
+      <RowCard>
         <SettingsRow
           icon="storefront-outline"
           title={payment.storeName}
           hint={formatCardName(payment.card)}
         />
-        <Divider />
         <PointsRow purchaseId={payment.purchaseId} points={payment.points} />
-      </Card>
+      </RowCard>
       <Button label="Done" onPress={() => navigation.goBack()} />
     </>
   );

@@ -1,8 +1,7 @@
 import { toMinorUnits } from '@bilberry/domain';
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
 import { View } from 'react-native';
-import { Card, Divider, SectionTitle, SettingsRow, Text } from '../../../components';
+import { RowCard, SectionTitle, SettingsRow, Text } from '../../../components';
 import { useMoneyFormatter } from '../../../utils/config';
 import { formatInstant } from '../../../utils/formatting';
 import { formatCardName } from '../cardText';
@@ -39,14 +38,11 @@ export function RecentPayments({ payments }) {
   return (
     <>
       <SectionTitle title="Recent payments" />
-      <Card isFlush>
-        {payments.map((payment, index) => (
-          <Fragment key={payment.id}>
-            {index > 0 && <Divider />}
-            <PaymentRow payment={payment} />
-          </Fragment>
+      <RowCard>
+        {payments.map((payment) => (
+          <PaymentRow key={payment.id} payment={payment} />
         ))}
-      </Card>
+      </RowCard>
     </>
   );
 }
