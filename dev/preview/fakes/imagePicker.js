@@ -1,4 +1,5 @@
 import { createFakePermission } from './permission';
+import { createElement, HAS_DOCUMENT } from './systemDialog';
 
 // A bowl of soup.
 const SAMPLE_PHOTO_URI =
@@ -6,10 +7,7 @@ const SAMPLE_PHOTO_URI =
 
 function openFileDialog() {
   return new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), {
-      type: 'file',
-      accept: 'image/*',
-    });
+    const input = createElement('input', { type: 'file', accept: 'image/*' });
     input.onchange = () => resolve(URL.createObjectURL(input.files[0]));
     input.oncancel = () => resolve(null);
     input.click();
@@ -25,7 +23,7 @@ export function createFakeImagePicker(device) {
   return {
     ...createFakePermission(device, 'cameraPermission'),
     takePhoto: getSamplePhoto,
-    choosePhoto: globalThis.document ? openFileDialog : getSamplePhoto,
+    choosePhoto: HAS_DOCUMENT ? openFileDialog : getSamplePhoto,
     async readPhoto(uri) {
       if (uri !== SAMPLE_PHOTO_URI) return (await fetch(uri)).arrayBuffer();
       return Uint8Array.from(atob(uri.split(',')[1]), (character) => character.charCodeAt(0))

@@ -1,9 +1,9 @@
+import { createElement, HAS_DOCUMENT } from './systemDialog';
+
 function downloadFile({ fileName, json }) {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
-  link.download = fileName;
-  link.click();
-  URL.revokeObjectURL(link.href);
+  const href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  createElement('a', { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
 }
 
 /** Records each call. In a browser, a shared file is also downloaded. */
@@ -12,7 +12,7 @@ export function createFakeSharing(device) {
     shareText: async (message) => device.recordCall('shareText', message),
     async shareJsonFile(file) {
       device.recordCall('shareJsonFile', file);
-      if (globalThis.document) downloadFile(file);
+      if (HAS_DOCUMENT) downloadFile(file);
     },
     deleteSharedFiles: () => device.recordCall('deleteSharedFiles'),
   };

@@ -5,7 +5,7 @@ export const walletApi = api
   .enhanceEndpoints({ addTagTypes: ['WalletCards', 'Payments'] })
   .injectEndpoints({
     endpoints: (build) => ({
-      listWalletCards: build.query({
+      getWalletCards: build.query({
         query: () => ({ url: '/wallet/cards' }),
         providesTags: ['WalletCards'],
         extraOptions: ESSENTIAL_CACHE,
@@ -29,7 +29,7 @@ export const walletApi = api
         query: (cardId) => ({ method: 'DELETE', url: `/wallet/cards/${cardId}` }),
         invalidatesTags: ['WalletCards'],
       }),
-      listPayments: build.query({
+      getPayments: build.query({
         query: () => ({ url: '/wallet/payments' }),
         providesTags: ['Payments'],
         extraOptions: ESSENTIAL_CACHE,

@@ -6,12 +6,12 @@ import { useStoreFlyers } from '../useStoreFlyers';
 import { FlyerCard } from './FlyerCard';
 import { useStyles } from './styles';
 
-/** A titled row of the current flyers of `store`, or of the whole chain without one. */
-export function FlyerRail({ store }) {
+/** A titled row of the current flyers of `storeId`, or of the whole chain without one. */
+export function FlyerRail({ storeId }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { flyers, today, query } = useStoreFlyers(store);
-  const storeParams = store && { storeId: store.id };
+  const { flyers, today, query } = useStoreFlyers(storeId);
+  const storeParams = storeId ? { storeId } : undefined;
 
   function openFlyer(flyerId) {
     navigation.navigate('FlyerViewer', { flyerId, ...storeParams });
@@ -33,7 +33,7 @@ export function FlyerRail({ store }) {
           renderItem={({ item }) => (
             <FlyerCard
               flyer={item}
-              storeId={store?.id}
+              storeId={storeId}
               today={today}
               onPress={() => openFlyer(item.id)}
             />

@@ -9,7 +9,7 @@ import { useStyles } from './styles';
 const MAX_TAP_DISTANCE = 10;
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
-const toPercent = (fraction) => `${fraction * 100}%`;
+const formatPercent = (fraction) => `${fraction * 100}%`;
 
 /** It is positioned inside the zoomed page, so it stays aligned at any scale. */
 export function Hotspot({ hotspot, doubleTapRef, onOpen }) {
@@ -18,10 +18,10 @@ export function Hotspot({ hotspot, doubleTapRef, onOpen }) {
   const [isPressed, setIsPressed] = useState(false);
   const { x, y, w, h, promotion } = hotspot;
   const bounds = {
-    left: toPercent(x),
-    top: toPercent(y),
-    width: toPercent(w),
-    height: toPercent(h),
+    left: formatPercent(x),
+    top: formatPercent(y),
+    width: formatPercent(w),
+    height: formatPercent(h),
   };
   const openPromotion = () => onOpen(promotion.id);
 

@@ -1,13 +1,10 @@
+import { clamp } from 'react-native-reanimated';
+
 // A transform is `{ scale, x, y }`: the content is scaled about the centre of the viewport and then
 // moved by `x` and `y`. A layout is `{ viewport, content }`, each `{ width, height }` at scale 1.
 
 const MAX_SCALE = 4;
 export const IDENTITY_TRANSFORM = { scale: 1, x: 0, y: 0 };
-
-function clampValue(value, minimum, maximum) {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** Returns the largest size with `aspectRatio` that fits inside `viewport`. */
 export function getFittedSize(viewport, aspectRatio) {
@@ -29,15 +26,15 @@ export function clampTransform({ scale, x, y }, layout) {
   const maxOffset = getMaxOffset(scale, layout);
   return {
     scale,
-    x: clampValue(x, -maxOffset.x, maxOffset.x),
-    y: clampValue(y, -maxOffset.y, maxOffset.y),
+    x: clamp(x, -maxOffset.x, maxOffset.x),
+    y: clamp(y, -maxOffset.y, maxOffset.y),
   };
 }
 
 /** Returns `transform` at `scale`, keeping the content under the viewport point `x`, `y` there. */
 export function zoomAtPoint(transform, { scale, x, y }, layout) {
   'worklet';
-  const newScale = clampValue(scale, 1, MAX_SCALE);
+  const newScale = clamp(scale, 1, MAX_SCALE);
   const ratio = newScale / transform.scale;
   const focalX = x - layout.viewport.width / 2;
   const focalY = y - layout.viewport.height / 2;

@@ -11,16 +11,16 @@ import { useStorePromotions } from '../useStorePromotions';
 
 const PREVIEW_COUNT = 3;
 
-/** A titled section with the largest discounts at `store`. */
-export function OfferPreview({ store }) {
+/** A titled section with the largest discounts at `storeId`. */
+export function OfferPreview({ storeId }) {
   const navigation = useNavigation();
-  const { promotions, today, query } = useStorePromotions(store);
+  const { promotions, today, query } = useStorePromotions(storeId);
   const [selectedId, setSelectedId] = useState(null);
   const bestPromotions = useMemo(() => listBestPromotions(promotions, PREVIEW_COUNT), [promotions]);
   const selectedPromotion = promotions.find(({ id }) => id === selectedId);
   const action = {
     label: `See all ${formatNumber(promotions.length)}`,
-    onPress: () => navigation.navigate('Offers', { storeId: store.id }),
+    onPress: () => navigation.navigate('Offers', { storeId }),
   };
 
   return (

@@ -14,7 +14,7 @@ export function Offers({ navigation, route }) {
   const styles = useStyles();
   const { storeId, promotionId } = route.params ?? {};
   const { data: store } = useStore(storeId);
-  const { promotions, today, query } = useStorePromotions({ id: storeId });
+  const { promotions, today, query } = useStorePromotions(storeId);
   const filter = useOfferFilter(promotions);
   const selectedPromotion = promotions.find(({ id }) => id === promotionId);
   const isUnavailable =

@@ -8,7 +8,13 @@ import { useAddToList } from '../useAddToList';
 import { useStyles } from './styles';
 
 /** A segment of a card. `onOpen` receives the id of `promotion`. */
-export const PromotionRow = memo(function Row({ promotion, today, isFirst, isLast, onOpen }) {
+export const PromotionRow = memo(function PromotionRow({
+  promotion,
+  today,
+  isFirst,
+  isLast,
+  onOpen,
+}) {
   const styles = useStyles();
   const formatMoney = useMoneyFormatter();
   const addToList = useAddToList();

@@ -22,9 +22,8 @@ export function Home({ navigation }) {
   const styles = useStyles();
   const user = useSelector(selectUser);
   const favourite = useFavouriteStore();
-  // The id is known before the store has loaded, so the flyers do not wait for it.
-  const flyerStore = favourite.favouriteStoreId ? { id: favourite.favouriteStoreId } : undefined;
-  const queries = [useLoyaltyCard(), favourite.query, useStoreFlyers(flyerStore).query];
+  const storeId = favourite.favouriteStoreId ?? undefined;
+  const queries = [useLoyaltyCard(), favourite.query, useStoreFlyers(storeId).query];
 
   function refetchQueries() {
     const activeQueries = queries.filter((query) => !query.isUninitialized);
@@ -39,9 +38,9 @@ export function Home({ navigation }) {
       onRefresh={refetchQueries}
     >
       <PointsSummary />
-      <Shortcuts isSignedIn={Boolean(user)} storeId={flyerStore?.id} />
+      <Shortcuts isSignedIn={Boolean(user)} storeId={storeId} />
       <FavouriteStore {...favourite} />
-      <FlyerRail store={flyerStore} />
+      <FlyerRail storeId={storeId} />
       <View style={styles.buttons}>
         <Button
           variant="outlined"

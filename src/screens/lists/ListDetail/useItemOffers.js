@@ -5,8 +5,8 @@ import { useFavouriteStore } from '../../stores/useFavouriteStore';
 
 /** Returns the favourite `store`, if any, and `findItemOffers` for its current promotions. */
 export function useItemOffers() {
-  const { store } = useFavouriteStore();
-  const { promotions } = useStorePromotions(store);
+  const { favouriteStoreId, store } = useFavouriteStore();
+  const { promotions } = useStorePromotions(favouriteStoreId);
   const findItemOffers = useMemo(() => createItemOfferFinder(promotions), [promotions]);
   return { store, findItemOffers };
 }

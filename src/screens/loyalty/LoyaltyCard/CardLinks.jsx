@@ -18,11 +18,11 @@ function useRewardsHint(pointsBalance) {
 }
 
 function useStatementHint() {
-  const formatAmount = useMoneyFormatter();
+  const formatMoney = useMoneyFormatter();
   const lastPurchase = usePurchases().purchases?.[0];
   if (!lastPurchase) return 'Your receipts and savings';
   const { storeDate, amount, points } = lastPurchase;
-  return `${formatPurchaseDay(storeDate)} · ${formatAmount(amount)} · ${formatPointsChange(points)}`;
+  return `${formatPurchaseDay(storeDate)} · ${formatMoney(amount)} · ${formatPointsChange(points)}`;
 }
 
 function describeLinkedCards(linkedCardNumbers) {

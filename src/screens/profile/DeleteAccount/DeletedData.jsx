@@ -1,14 +1,12 @@
 import { RowCard, SettingsRow } from '../../../components';
-import { formatCount } from '../../../utils/formatting';
+import { formatPoints } from '../../loyalty/formatting';
 
 export function DeletedData({ pointsBalance }) {
   return (
     <RowCard>
       <SettingsRow
         icon="gift-outline"
-        title={
-          pointsBalance > 0 ? `Your card and ${formatCount(pointsBalance, 'point')}` : 'Your card'
-        }
+        title={pointsBalance > 0 ? `Your card and ${formatPoints(pointsBalance)}` : 'Your card'}
         hint="With your statement and any rewards you have not collected"
       />
       <SettingsRow

@@ -1,4 +1,4 @@
-import { formatCount } from '../../../utils/formatting';
+import { formatPoints } from '../../loyalty/formatting';
 
 export function buildHandoverDialog(list) {
   return {
@@ -12,7 +12,7 @@ export function buildHandoverDialog(list) {
 export function buildDeletionDialog({ pointsBalance, sharedLists }) {
   const listNames = sharedLists.map(({ name }) => `“${name}”`).join(', ');
   const sentences = [
-    pointsBalance > 0 && `You will lose ${formatCount(pointsBalance, 'point')}.`,
+    pointsBalance > 0 && `You will lose ${formatPoints(pointsBalance)}.`,
     sharedLists.length > 0 && `${listNames} will be deleted for everyone.`,
     'This cannot be undone.',
   ];

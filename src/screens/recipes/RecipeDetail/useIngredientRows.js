@@ -18,7 +18,7 @@ import { selectAvailableIngredients } from '../availableIngredientsSlice';
  */
 export function useIngredientRows(recipe, servings) {
   const availableIngredients = useSelector(selectAvailableIngredients);
-  const { promotions } = useStorePromotions(useFavouriteStore().store);
+  const { promotions } = useStorePromotions(useFavouriteStore().favouriteStoreId);
 
   const matches = useMemo(() => {
     const isAvailable = createIngredientMatcher(availableIngredients);

@@ -64,14 +64,14 @@ export function validateQuantity(quantity) {
 
 export function validateIngredientName(rows, index) {
   const { name, quantity, unit } = rows[index];
-  const countNamed = (someRows) => someRows.filter((row) => !isBlank(row.name)).length;
+  const countNamedRows = (someRows) => someRows.filter((row) => !isBlank(row.name)).length;
   if (isBlank(name)) {
     if (!isBlank(quantity + unit)) return 'Enter the name of this ingredient.';
-    return index > 0 || countNamed(rows) > 0 || 'Add at least one ingredient.';
+    return index > 0 || countNamedRows(rows) > 0 || 'Add at least one ingredient.';
   }
   const limit = RECIPE_LIMITS.ingredientCount;
   return (
-    countNamed(rows.slice(0, index)) < limit || `A recipe can have up to ${limit} ingredients.`
+    countNamedRows(rows.slice(0, index)) < limit || `A recipe can have up to ${limit} ingredients.`
   );
 }
 
@@ -79,7 +79,7 @@ export function validateStep(steps, index) {
   return index > 0 || steps.some(({ text }) => !isBlank(text)) || 'Add at least one step.';
 }
 
-/** A form rule. The input's own `maxLength` would cut pasted text without a word. */
+/** A form rule. The input's own `maxLength` would silently truncate pasted text. */
 export function limitLength(maxLength) {
   return { value: maxLength, message: `Use up to ${maxLength} characters.` };
 }

@@ -6,7 +6,7 @@ import { useStyles } from './styles';
 
 export function ReceiptLine({ line }) {
   const styles = useStyles();
-  const formatAmount = useMoneyFormatter();
+  const formatMoney = useMoneyFormatter();
   const { desc, qty = 1, total, discount, imageUrl } = line;
   return (
     <View accessible style={styles.line}>
@@ -22,10 +22,10 @@ export function ReceiptLine({ line }) {
         {qty !== 1 && <Text variant="caption">×{formatNumber(qty)}</Text>}
       </View>
       <View style={styles.figures}>
-        <Text variant="strong">{formatAmount(total)}</Text>
+        <Text variant="strong">{formatMoney(total)}</Text>
         {Number(discount) > 0 && (
           <Text variant="small" color="success">
-            Saved {formatAmount(discount)}
+            Saved {formatMoney(discount)}
           </Text>
         )}
       </View>

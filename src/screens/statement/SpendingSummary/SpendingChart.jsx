@@ -8,10 +8,10 @@ const LABEL_PROPS = { variant: 'small', numberOfLines: 1, maxFontSizeMultiplier:
 
 export function SpendingChart({ months }) {
   const styles = useStyles();
-  const formatAmount = useMoneyFormatter();
+  const formatMoney = useMoneyFormatter();
   const maxAmount = Math.max(...months.map(({ amount }) => Number(amount)));
   const description = months
-    .map(({ month, amount }) => `${formatMonth(month, 'monthYear')}: ${formatAmount(amount)}`)
+    .map(({ month, amount }) => `${formatMonth(month, 'monthYear')}: ${formatMoney(amount)}`)
     .join('. ');
 
   function renderColumn({ month, amount }, index) {
@@ -33,7 +33,7 @@ export function SpendingChart({ months }) {
 
   return (
     <View accessible role="img" aria-label={`Spending by month. ${description}`}>
-      <Text {...LABEL_PROPS}>{formatAmount(maxAmount)}</Text>
+      <Text {...LABEL_PROPS}>{formatMoney(maxAmount)}</Text>
       <View style={styles.plot}>{months.map(renderColumn)}</View>
     </View>
   );

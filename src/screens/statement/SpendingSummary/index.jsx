@@ -8,7 +8,7 @@ import { SpendingChart } from './SpendingChart';
 import { useStyles } from './styles';
 
 function SpendingTable({ months }) {
-  const formatAmount = useMoneyFormatter();
+  const formatMoney = useMoneyFormatter();
   return [...months]
     .reverse()
     .map(({ month, amount, discount }) => (
@@ -17,14 +17,14 @@ function SpendingTable({ months }) {
         variant="caption"
         valueColor="heading"
         label={formatMonth(month, 'monthYear')}
-        value={`${formatAmount(amount)} · saved ${formatAmount(discount)}`}
+        value={`${formatMoney(amount)} · saved ${formatMoney(discount)}`}
       />
     ));
 }
 
 export function SpendingSummary({ summary }) {
   const styles = useStyles();
-  const formatAmount = useMoneyFormatter();
+  const formatMoney = useMoneyFormatter();
   const [isTableVisible, setIsTableVisible] = useState(false);
   const MonthlySpending = isTableVisible ? SpendingTable : SpendingChart;
 
@@ -33,12 +33,12 @@ export function SpendingSummary({ summary }) {
       <View style={styles.totals}>
         <View accessible>
           <Text variant="caption">Spent in 12 months</Text>
-          <Text variant="headline">{formatAmount(summary.amount)}</Text>
+          <Text variant="headline">{formatMoney(summary.amount)}</Text>
         </View>
         <View accessible>
           <Text variant="caption">Saved with offers</Text>
           <Text variant="headline" color="success">
-            {formatAmount(summary.discount)}
+            {formatMoney(summary.discount)}
           </Text>
         </View>
       </View>

@@ -8,10 +8,10 @@ import { formatPointsChange } from '../../loyalty/formatting';
 import { formatPurchaseDay } from '../formatting';
 import { useStyles } from './styles';
 
-export const PurchaseRow = memo(function PurchaseRowContent({ purchase }) {
+export const PurchaseRow = memo(function PurchaseRow({ purchase }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const formatAmount = useMoneyFormatter();
+  const formatMoney = useMoneyFormatter();
   const netPoints = purchase.points - purchase.refundedPoints;
   return (
     <Touchable
@@ -26,11 +26,11 @@ export const PurchaseRow = memo(function PurchaseRowContent({ purchase }) {
           {formatPurchaseDay(purchase.storeDate)} · {formatClockTime(purchase.storeTime)}
         </Text>
         {Number(purchase.refundedAmount) > 0 && (
-          <Badge tone="warning" label={`${formatAmount(purchase.refundedAmount)} refunded`} />
+          <Badge tone="warning" label={`${formatMoney(purchase.refundedAmount)} refunded`} />
         )}
       </View>
       <View style={styles.figures}>
-        <Text variant="strong">{formatAmount(purchase.amount)}</Text>
+        <Text variant="strong">{formatMoney(purchase.amount)}</Text>
         <Text variant="small" color={netPoints > 0 ? 'success' : 'onSurfaceVariant'}>
           {formatPointsChange(netPoints)}
         </Text>

@@ -17,7 +17,7 @@ export function Statement({ navigation }) {
   const { query, purchases } = usePurchases();
   const summaryQuery = useCachedQuery(statementApi.endpoints.getSpendingSummary);
   const hasSummary = Boolean(summaryQuery.data) && purchases?.length > 0;
-  const refetch = () => Promise.all([query.refetch(), summaryQuery.refetch()]);
+  const refetchQueries = () => Promise.all([query.refetch(), summaryQuery.refetch()]);
 
   function renderPurchase({ item: purchase, index }) {
     const month = getMonth(purchase);
@@ -44,7 +44,7 @@ export function Statement({ navigation }) {
       isScrollable={false}
     >
       <QueryList
-        query={{ ...query, refetch }}
+        query={{ ...query, refetch: refetchQueries }}
         items={purchases}
         renderItem={renderPurchase}
         isSegmented

@@ -21,8 +21,8 @@ function StoreSections({ store }) {
       <StoreSummary store={store} now={now} />
       <OpeningHours store={store} today={today} />
       <SpecialDays store={store} today={today} />
-      <FlyerRail store={store} />
-      <OfferPreview store={store} />
+      <FlyerRail storeId={store.id} />
+      <OfferPreview storeId={store.id} />
       <LabelCard title="Departments" icon="basket-outline" labels={store.departments} />
       <LabelCard title="Services" icon="sparkles-outline" labels={store.services} />
     </>
@@ -35,8 +35,8 @@ export function StoreDetail({ route }) {
   const listedStore = useSelector((state) => selectListedStore(state, storeId));
   const store = query.error?.code === 'STORE_NOT_FOUND' ? undefined : (query.data ?? listedStore);
   const { isFavourite, favouriteUpdate } = useFavouriteToggle(store);
-  const flyersQuery = useStoreFlyers({ id: storeId }).query;
-  const promotionsQuery = useStorePromotions({ id: storeId }).query;
+  const flyersQuery = useStoreFlyers(storeId).query;
+  const promotionsQuery = useStorePromotions(storeId).query;
   const queries = [query, flyersQuery, promotionsQuery];
 
   const favouriteButton = (

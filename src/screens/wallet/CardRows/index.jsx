@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Badge, Divider, Icon, IconTile, Text, Touchable } from '../../../components';
-import { formatCardExpiry, formatCardName } from '../cardText';
+import { formatCardExpiry, formatCardName } from '../formatting';
 import { useStyles } from './styles';
 
 function CardRow({ card, onPress }) {

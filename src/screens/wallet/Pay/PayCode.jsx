@@ -4,7 +4,7 @@ import { Card, EmptyState, Icon, ProgressBar, QrCode, Text } from '../../../comp
 import { useAnnouncement } from '../../../utils/hooks/useAnnouncement';
 import { useFullBrightness } from '../../../utils/hooks/useFullBrightness';
 import { useNow } from '../../../utils/hooks/useNow';
-import { formatCardName } from '../cardText';
+import { formatCardName } from '../formatting';
 import { readClocks } from './clocks';
 import { useStyles } from './styles';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from '../../../components';
-import { formatCardName } from '../cardText';
+import { formatCardName } from '../formatting';
 
 /** What the shopper must do before there can be a payment code. */
 export function PayPrompt({ defaultCard, tokenRequest, hasScreenLock, isConnected }) {

@@ -3,14 +3,14 @@ import { useEffect } from 'react';
 import { Button, EmptyState, RowCard, SettingsRow, Text } from '../../../components';
 import { useServices } from '../../../services/useServices';
 import { useMoneyFormatter } from '../../../utils/config';
-import { formatCount } from '../../../utils/formatting';
 import { useAnnouncement } from '../../../utils/hooks/useAnnouncement';
-import { formatCardName } from '../cardText';
+import { formatPoints } from '../../loyalty/formatting';
+import { formatCardName } from '../formatting';
 import { PAYMENT_STATUSES } from '../paymentStatuses';
 
 function PointsRow({ purchaseId, points }) {
   const navigation = useNavigation();
-  const title = purchaseId && `You earned ${formatCount(points, 'point')}`;
+  const title = purchaseId && `You earned ${formatPoints(points)}`;
   useAnnouncement(title);
 
   if (!purchaseId) {

@@ -16,7 +16,7 @@ function useIsConnected(lastRequest) {
 }
 
 export function Pay() {
-  const cardsQuery = useCachedQuery(walletApi.endpoints.listWalletCards);
+  const cardsQuery = useCachedQuery(walletApi.endpoints.getWalletCards);
   const cards = cardsQuery.data?.items ?? [];
   const defaultCard = cards.find((card) => card.isDefault);
   const { token, tokenRequest, hasScreenLock } = usePayToken(defaultCard?.isExpired === false);

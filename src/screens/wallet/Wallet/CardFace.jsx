@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { BrandGradient, Icon, Logo, Text } from '../../../components';
-import { formatCardExpiry, formatCardName } from '../cardText';
+import { formatCardExpiry, formatCardName } from '../formatting';
 import { useStyles } from './styles';
 
 export function CardFace({ card }) {

@@ -2,7 +2,7 @@ import { Button, FormModal, Text, useConfirmation, useToast } from '../../../com
 import { ignoreNotFoundError } from '../../../utils/http/errors';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { useRemoveWalletCardMutation, useSetDefaultCardMutation } from '../api';
-import { formatCardExpiry, formatCardName } from '../cardText';
+import { formatCardExpiry, formatCardName } from '../formatting';
 
 function describeUsage({ isExpired, isDefault }) {
   if (isExpired) return 'This card can no longer pay.';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { RowCard, SectionTitle, SettingsRow, Text } from '../../../components';
 import { useMoneyFormatter } from '../../../utils/config';
 import { formatInstant } from '../../../utils/formatting';
-import { formatCardName } from '../cardText';
+import { formatCardName } from '../formatting';
 import { PAYMENT_STATUSES } from '../paymentStatuses';
 import { useStyles } from './styles';
 

@@ -17,8 +17,8 @@ import { RecentPayments } from './RecentPayments';
 import { useCardSetup } from './useCardSetup';
 
 export function Wallet({ navigation }) {
-  const cardsQuery = useCachedQuery(walletApi.endpoints.listWalletCards);
-  const paymentsQuery = useCachedQuery(walletApi.endpoints.listPayments);
+  const cardsQuery = useCachedQuery(walletApi.endpoints.getWalletCards);
+  const paymentsQuery = useCachedQuery(walletApi.endpoints.getPayments);
   const cardSetup = useCardSetup();
   const [selectedCard, setSelectedCard] = useState(null);
 

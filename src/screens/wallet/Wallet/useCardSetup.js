@@ -4,7 +4,7 @@ import { useToast } from '../../../components';
 import { useServices } from '../../../services/useServices';
 import { useSubmission } from '../../../utils/http/useSubmission';
 import { useAddWalletCardMutation, useCreateCardSetupMutation } from '../api';
-import { formatCardName } from '../cardText';
+import { formatCardName } from '../formatting';
 
 /** Calls `onValue(value)` whenever the route has the parameter `name`, and clears it. */
 function useRouteParamHandler(name, onValue) {
