@@ -13,6 +13,16 @@ export function failWithNetworkError(code = 'ERR_NETWORK') {
   };
 }
 
+/** Returns a route handler that answers with `body` after `delayMs` of fake time. */
+export function respondAfterDelay(delayMs, body) {
+  return () => new Promise((resolve) => setTimeout(resolve, delayMs, body));
+}
+
+/** A route handler that never answers. */
+export function hangRequest() {
+  return new Promise(() => {});
+}
+
 /**
  * Replaces the Axios instance. `routes` maps 'METHOD /path' to a response body (null for a 204) or
  * to a function of the Axios request. A request to any other route stays pending, and every
@@ -26,7 +36,7 @@ export function createFakeServer(device, routes) {
     if (!device.state.isOnline) failWithNetworkError()();
     const route = `${request.method ?? 'GET'} ${request.url}`;
     receivedRequests.push({ route, ...request });
-    if (!(route in handlers)) return new Promise(() => {});
+    if (!(route in handlers)) return hangRequest();
 
     const handler = handlers[route];
     const data = typeof handler === 'function' ? await handler(request) : handler;

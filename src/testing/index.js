@@ -1,4 +1,5 @@
 export * from './fakeServer';
+export * from './interactions';
 export * from './memoryStorage';
 export * from './renderApp';
 export * from './switches';

@@ -1,10 +1,11 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { createFakeDevice } from '../../dev/preview/fakes/device';
 import { createFakeServices } from '../../dev/preview/fakes/services';
 import { buildStoredState } from '../../dev/storedState';
 import { App } from '../App';
 import { createFakeServer } from './fakeServer';
-import { createMemoryStorage } from './memoryStorage';
+import { advanceTime } from './interactions';
+import { createMemoryStorage, PERSISTENCE_DELAY_MS } from './memoryStorage';
 
 export const TEST_USER = {
   id: 'user-1',
@@ -20,9 +21,6 @@ export const TEST_USER = {
 const API_URL = 'https://api.bilberry.example';
 const APP_CONFIG = { currency: 'EUR', features: { wallet: true, ordering: true } };
 
-// Longer than the interval at which redux-remember writes.
-const PERSISTENCE_DELAY_MS = 250;
-
 function createFakeSocket() {
   let connection = null;
   return {
@@ -34,19 +32,6 @@ function createFakeSocket() {
     },
     emitEvent: (name, data = {}) => act(async () => connection.onEvent(name, data)),
   };
-}
-
-/** Advances the fake timers by `durationMs` and applies the updates that follow. */
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** Waits for the control with the accessible `name` and presses it. */
-export async function pressButton(name, role = 'button') {
-  const button = await screen.findByRole(role, { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
 }
 
 /**
@@ -68,6 +53,7 @@ export async function renderApp({
   const server = createFakeServer(device, {
     'GET /config': APP_CONFIG,
     'GET /me': user ?? TEST_USER,
+    'PATCH /me': ({ data }) => ({ ...(user ?? TEST_USER), ...data }),
     ...routes,
   });
   const socket = createFakeSocket();

@@ -3,7 +3,7 @@ import { rememberEnhancer } from 'redux-remember';
 export const STORAGE_KEY_PREFIX = 'bilberry:';
 
 // The library's default, a throttle, reads the wall clock and stalls if that is set back.
-export const PERSISTENCE_DEBOUNCE_MS = 10;
+const PERSISTENCE_DEBOUNCE_MS = 10;
 
 /**
  * The most characters of JSON that each growing slice stores. Android's AsyncStorage holds 6 MB in

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { failWithNetworkError, pressButton, renderApp } from '../../testing';
+import { screen } from '@testing-library/react-native';
+import { enterText, failWithNetworkError, pressButton, renderApp } from '../../testing';
 import { OFFER_ROUTES } from './testing';
 
 // Midnight at the store on the day after the test week. It is still Sunday on the phone.
@@ -28,7 +28,7 @@ test('names an offer with its prices and its last day', async () => {
 test('filters the offers by search text', async () => {
   await renderPath('/offers');
 
-  fireEvent.changeText(await screen.findByLabelText('Search offers'), 'but');
+  await enterText('Search offers', 'but');
 
   expect(listOfferLabels()).toEqual(['Butter']);
 });

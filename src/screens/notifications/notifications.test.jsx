@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   failWithNetworkError,
   getSwitchState,
   pressButton,
   renderApp,
-  TEST_USER,
+  updateDevice,
 } from '../../testing';
 import { RIVERSIDE } from '../stores/testing';
 import { buildInbox, buildNotification, DEFAULT_PREFERENCES } from './testing';
@@ -97,7 +97,7 @@ describe('delivery', () => {
   test('does not cover the loyalty card with a notification', async () => {
     const { device } = await renderWithInbox({ path: '/card' });
 
-    await act(async () => device.update({ incomingNotification: NOTIFICATION }));
+    await updateDevice(device, { incomingNotification: NOTIFICATION });
 
     expect(screen.queryByText(/New bakery/)).toBeNull();
   });
@@ -145,8 +145,8 @@ describe('settings', () => {
     const { device } = await renderWithInbox({ path, device: { pushPermission: 'denied' } });
     await pressButton('Open settings');
 
-    await act(async () => device.update({ isForeground: false, pushPermission: 'granted' }));
-    await act(async () => device.update({ isForeground: true }));
+    await updateDevice(device, { isForeground: false, pushPermission: 'granted' });
+    await updateDevice(device, { isForeground: true });
 
     expect(getSwitchState('Offers').isEnabled).toBe(true);
   });
@@ -161,7 +161,6 @@ describe('invitation', () => {
       device,
       routes: {
         'GET /stores/store-1': RIVERSIDE,
-        'PATCH /me': ({ data }) => ({ ...TEST_USER, ...data }),
       },
     });
     await pressButton('Set as favourite store');

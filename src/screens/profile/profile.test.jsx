@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
+  enterText,
   failWithNetworkError,
   getSwitchState,
   pressButton,
   renderApp,
-  TEST_USER,
 } from '../../testing';
 
 const SUGGESTIONS_LABEL = 'Use my purchases for suggestions';
@@ -18,7 +18,6 @@ function renderProfile(routes) {
   return renderApp({
     path: '/profile',
     routes: {
-      'PATCH /me': ({ data }) => ({ ...TEST_USER, ...data }),
       'DELETE /me': null,
       'GET /loyalty/card': { cardNumber: '2990004817266', pointsBalance: 1240 },
       'GET /lists': { items: LISTS },
@@ -42,7 +41,7 @@ test('shows a changed display name', async () => {
   await renderProfile();
   await pressButton('Change your name');
 
-  fireEvent.changeText(screen.getByLabelText('Your name'), 'Niamh');
+  await enterText('Your name', 'Niamh');
   await pressButton('Save');
 
   expect(await screen.findByText('Niamh')).toBeVisible();

@@ -1,5 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { failWithNetworkError, failWithStatus, pressButton, renderApp } from '../../testing';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  failWithNetworkError,
+  failWithStatus,
+  pressButton,
+  renderApp,
+  updateDevice,
+} from '../../testing';
 
 const SIGN_OUT_ROUTE = 'DELETE /auth/sessions/current';
 
@@ -49,7 +55,7 @@ test('revokes the session on reconnection after an offline sign-out', async () =
   });
   await signOutFromMenu();
 
-  await act(async () => device.update({ isOnline: true }));
+  await updateDevice(device, { isOnline: true });
 
   await waitFor(() => expect(server.getRequests(SIGN_OUT_ROUTE)).toHaveLength(1));
 });

@@ -1,5 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
+  advanceTime,
+  enterText,
   failWithNetworkError,
   failWithStatus,
   pressButton,
@@ -14,15 +16,14 @@ const ROUTES = {
 
 async function submitEmail(email, routes) {
   const app = await renderApp({ path: '/sign-in', user: null, routes: { ...ROUTES, ...routes } });
-  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  await enterText('Email', email);
   await pressButton('Send my code');
   return app;
 }
 
 async function submitCode(code, routes) {
   const app = await submitEmail('anna@example.com', routes);
-  const codeField = await screen.findByLabelText('8-digit code');
-  await act(async () => fireEvent.changeText(codeField, code));
+  await enterText('8-digit code', code);
   return app;
 }
 
@@ -78,7 +79,7 @@ test('enables resending after 30 seconds', async () => {
   await submitEmail('anna@example.com');
   expect(await screen.findByRole('button', { name: 'Send a new code in 30 s' })).toBeDisabled();
 
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  await advanceTime(30_000);
 
   expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
 });

@@ -1,5 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, failWithStatus, pressButton } from '../../../testing';
+import {
+  advanceTime,
+  enterText,
+  failWithStatus,
+  hangRequest,
+  pressButton,
+  updateDevice,
+} from '../../../testing';
 import { ItemImage } from '../ItemImage';
 import {
   buildItem,
@@ -18,7 +25,7 @@ const LONG_LIST = Array.from({ length: 300 }, (_, index) =>
 );
 
 async function submitText(text) {
-  fireEvent.changeText(screen.getByLabelText('Add an item'), text);
+  await enterText('Add an item', text);
   await act(async () => fireEvent(screen.getByLabelText('Add an item'), 'submitEditing'));
 }
 
@@ -32,7 +39,6 @@ test('raises the quantity of an item that is added again', async () => {
 
 test('shows an editable list after a cold start while requests hang', async () => {
   const { server, restartApp } = await renderList(ITEMS);
-  const hangRequest = () => new Promise(() => {});
   server.setRoutes({ 'GET /lists': hangRequest, [SYNC_ROUTE]: hangRequest });
   await restartApp();
 
@@ -90,7 +96,7 @@ test('renders no row for an unchanged poll', async () => {
 
 test('does not poll in the background', async () => {
   const { server, device } = await renderList(ITEMS);
-  act(() => device.update({ isForeground: false }));
+  await updateDevice(device, { isForeground: false });
   const requestCount = server.getRequests(SYNC_ROUTE).length;
 
   await advanceTime(10_000);
@@ -134,7 +140,7 @@ test('saves the quantity and note from the editor', async () => {
   const { server } = await renderList(ITEMS);
   await pressButton('Edit Milk, quantity 1');
   await pressButton('Increase quantity');
-  fireEvent.changeText(screen.getByLabelText('Note'), 'Oat');
+  await enterText('Note', 'Oat');
 
   await pressButton('Save');
 
@@ -153,7 +159,7 @@ test('clears only the done items', async () => {
 
 test('warns when an offline change cannot be stored', async () => {
   const { device, services } = await renderList(ITEMS);
-  act(() => device.update({ isOnline: false }));
+  await updateDevice(device, { isOnline: false });
   const { setItem } = services.storage;
   services.storage.setItem = (key, value) =>
     key.includes('pendingLists') ? Promise.reject(new Error('Disk full')) : setItem(key, value);

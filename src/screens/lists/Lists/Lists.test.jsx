@@ -1,5 +1,12 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { advanceTime, failWithStatus, pressButton, renderApp } from '../../../testing';
+import {
+  advanceTime,
+  enterText,
+  failWithStatus,
+  pressButton,
+  renderApp,
+  updateDevice,
+} from '../../../testing';
 import { buildItem, buildListRoutes, renderList } from '../testing/fakeLists';
 
 const INVITE = {
@@ -11,8 +18,8 @@ const INVITE = {
 async function createListOffline() {
   const app = await renderApp({ path: '/lists', routes: { 'GET /lists': { items: [] } } });
   await pressButton('Create your first list');
-  act(() => app.device.update({ isOnline: false }));
-  fireEvent.changeText(screen.getByLabelText('List name'), 'Party');
+  await updateDevice(app.device, { isOnline: false });
+  await enterText('List name', 'Party');
   await pressButton('Create list');
   await app.restartApp();
   return app;
@@ -30,7 +37,7 @@ async function submitInviteCode(joinHandler) {
     'POST /invites/ABCD2345/join': joinHandler,
   };
   await renderApp({ path: '/invites', routes });
-  fireEvent.changeText(screen.getByLabelText('Invite code'), 'abcd 2345');
+  await enterText('Invite code', 'abcd 2345');
   await pressButton('Join list');
 }
 
@@ -95,9 +102,9 @@ test('passes the invite link to the share sheet', async () => {
 
 test('keeps the typed name when a rename fails offline', async () => {
   const { device } = await openOptions();
-  act(() => device.update({ isOnline: false }));
+  await updateDevice(device, { isOnline: false });
   await pressButton('Rename');
-  fireEvent.changeText(screen.getByLabelText('List name'), 'Party');
+  await enterText('List name', 'Party');
 
   await pressButton('Save');
 

@@ -1,5 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, failWithStatus, pressButton } from '../../../testing';
+import { screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  enterText,
+  failWithStatus,
+  pressButton,
+  updateDevice,
+} from '../../../testing';
 import { getRowTexts, renderList, SYNC_ROUTE } from '../testing/fakeLists';
 
 const PRODUCT = { id: 'product-1', ean: '0050000463916', name: 'Coffee creamer' };
@@ -16,7 +22,7 @@ async function openScanner(cameraPermission = 'granted') {
   await pressButton('Scan a barcode');
 
   async function scanBarcode(scannedBarcode) {
-    await act(async () => app.device.update({ scannedBarcode }));
+    await updateDevice(app.device, { scannedBarcode });
     await advanceTime(500);
   }
   return { ...app, scanBarcode };
@@ -54,7 +60,7 @@ test('offers free text for an unknown code', async () => {
   const { scanBarcode } = await openScanner();
   await scanBarcode('96385074');
 
-  fireEvent.changeText(screen.getByLabelText('Item name'), 'Matches');
+  await enterText('Item name', 'Matches');
   await pressButton('Add as free text');
   await pressButton('Done');
 
@@ -63,10 +69,10 @@ test('offers free text for an unknown code', async () => {
 
 test('sends a code that was scanned offline on reconnect', async () => {
   const { scanBarcode, device, server } = await openScanner();
-  act(() => device.update({ isOnline: false }));
+  await updateDevice(device, { isOnline: false });
   await scanBarcode(PRODUCT.ean);
 
-  await act(async () => device.update({ isOnline: true }));
+  await updateDevice(device, { isOnline: true });
 
   expect(server.getRequests(SYNC_ROUTE).flatMap(({ data }) => data.changes)).toMatchObject([
     { ean: '0050000463916', productId: null },
@@ -77,7 +83,7 @@ test('accepts a typed barcode without camera permission', async () => {
   await openScanner('denied');
   await pressButton('Type it in');
 
-  fireEvent.changeText(screen.getByLabelText('Barcode number'), '0 50000 46391 6');
+  await enterText('Barcode number', '0 50000 46391 6');
   await pressButton('Add to list');
 
   expect(await screen.findByText('Coffee creamer')).toBeVisible();
@@ -95,7 +101,7 @@ test('unmounts the camera in the background', async () => {
   const { device } = await openScanner();
   expect(screen.getByTestId('camera')).toBeOnTheScreen();
 
-  await act(async () => device.update({ isForeground: false }));
+  await updateDevice(device, { isForeground: false });
 
   expect(screen.queryByTestId('camera')).toBeNull();
 });

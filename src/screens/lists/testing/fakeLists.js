@@ -5,7 +5,7 @@ const CREATION_TIME = '2027-01-10T10:00:00.000Z';
 
 export const SYNC_ROUTE = 'POST /lists/list-1/sync';
 
-export const MEMBERS = [
+const MEMBERS = [
   { userId: TEST_USER.id, displayName: 'Anna', role: 'owner', joinedAt: CREATION_TIME },
   { userId: 'user-2', displayName: 'Marco', role: 'editor', joinedAt: CREATION_TIME },
 ];

@@ -2,7 +2,7 @@ import { createFakeDevice } from '../../../../dev/preview/fakes/device';
 import { createFakeServices } from '../../../../dev/preview/fakes/services';
 import { buildStoredState } from '../../../../dev/storedState';
 import { createReduxStore } from '../../../reduxStore';
-import { createMemoryStorage } from '../../../testing';
+import { createMemoryStorage, PERSISTENCE_DELAY_MS } from '../../../testing';
 import { selectIsRehydrated } from '../../../utils/appStatus';
 import { restoreSession } from '../../../utils/session/thunks';
 import { addItems, createList, updateItems } from '../store/edits';
@@ -136,7 +136,7 @@ export async function createSharingClients(server, { clientCount = 2, texts = []
 
 /** Lets redux-remember write the cached lists. */
 export function flushPersistence() {
-  return jest.advanceTimersByTimeAsync(250);
+  return jest.advanceTimersByTimeAsync(PERSISTENCE_DELAY_MS);
 }
 
 /** Returns, for example, `['Milk ×2', 'Tea ×1 done']`. */

@@ -1,5 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, failWithStatus, pressButton, renderApp } from '../../../testing';
+import { screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  enterText,
+  failWithStatus,
+  pressButton,
+  renderApp,
+  respondAfterDelay,
+  updateDevice,
+} from '../../../testing';
 import { CARD, LOYALTY_ROUTES, REWARD } from '../testing';
 
 async function openCard(routes) {
@@ -11,8 +19,8 @@ async function openCard(routes) {
 async function submitLinkForm({ cardNumber, response }) {
   const app = await openCard({ 'POST /loyalty/linked-cards': response });
   await pressButton(/I already have a card/);
-  fireEvent.changeText(await screen.findByLabelText('Card number'), cardNumber);
-  fireEvent.changeText(screen.getByLabelText('PIN'), '0421');
+  await enterText('Card number', cardNumber);
+  await enterText('PIN', '0421');
   await pressButton('Link card');
   return app;
 }
@@ -49,7 +57,7 @@ test('restores the display on leaving the card', async () => {
 test('restores the display in the background', async () => {
   const { device } = await openCard();
 
-  await act(async () => device.update({ isForeground: false }));
+  await updateDevice(device, { isForeground: false });
 
   expect(device.state).toMatchObject({ brightnessRequestCount: 0, keepAwakeRequestCount: 0 });
 });
@@ -65,8 +73,7 @@ test('updates the balance on a socket event', async () => {
 
 test('updates the balance on a socket event that arrives during a request', async () => {
   const { server, emitSocketEvent } = await openCard();
-  const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 500, CARD));
-  server.setRoutes({ 'GET /loyalty/card': respondSlowly });
+  server.setRoutes({ 'GET /loyalty/card': respondAfterDelay(500, CARD) });
   await emitSocketEvent('loyalty:changed', { pointsBalance: 1240 });
   server.setRoutes({ 'GET /loyalty/card': { ...CARD, pointsBalance: 1282 } });
 

@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { failWithNetworkError, pressButton, renderApp } from '../../../testing';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { failWithNetworkError, pressButton, renderApp, updateDevice } from '../../../testing';
 
 const SESSION_ROUTE = 'POST /orders/session';
 const SECOND_SESSION = { [SESSION_ROUTE]: { url: 'https://shop.example/?token=2' } };
@@ -8,8 +8,7 @@ async function openShop({
   path = '/shop',
   session = { url: 'https://shop.example/?token=1' },
 } = {}) {
-  const app = await renderApp({ path, routes: { [SESSION_ROUTE]: session } });
-  return { ...app, updateDevice: (changes) => act(async () => app.device.update(changes)) };
+  return renderApp({ path, routes: { [SESSION_ROUTE]: session } });
 }
 
 test('shows a loading state until the page has loaded', async () => {
@@ -37,8 +36,8 @@ test('opens the shop from the retry banner after a network error', async () => {
 });
 
 test('retries a failed page with a new token', async () => {
-  const { server, updateDevice } = await openShop();
-  await updateDevice({ hasWebViewFailed: true });
+  const { server, device } = await openShop();
+  await updateDevice(device, { hasWebViewFailed: true });
   server.setRoutes(SECOND_SESSION);
 
   await pressButton('Try again');
@@ -50,10 +49,10 @@ test('retries a failed page with a new token', async () => {
 });
 
 test('keeps the page when the app returns to the foreground', async () => {
-  const { server, updateDevice } = await openShop();
+  const { server, device } = await openShop();
 
-  await updateDevice({ isForeground: false });
-  await updateDevice({ isForeground: true });
+  await updateDevice(device, { isForeground: false });
+  await updateDevice(device, { isForeground: true });
 
   expect(server.getRequests(SESSION_ROUTE)).toHaveLength(1);
 });
@@ -62,18 +61,18 @@ test.each([
   [true, 1],
   [false, 0],
 ])('with canGoBack %s, the back button goes back %i pages', async (canGoBack, expectedCount) => {
-  const { device, updateDevice } = await openShop();
-  await updateDevice({ canWebViewGoBack: canGoBack });
+  const { device } = await openShop();
+  await updateDevice(device, { canWebViewGoBack: canGoBack });
 
-  await updateDevice({ isBackPressed: true });
+  await updateDevice(device, { isBackPressed: true });
 
   expect(device.getCalls('goBackInWebView')).toHaveLength(expectedCount);
 });
 
 test('opens a link to another origin outside the app', async () => {
-  const { device, updateDevice } = await openShop();
+  const { device } = await openShop();
 
-  await updateDevice({ webViewExternalUrl: 'https://help.example/' });
+  await updateDevice(device, { webViewExternalUrl: 'https://help.example/' });
 
   expect(device.getCalls('openUrl')).toEqual(['https://help.example/']);
 });

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { failWithStatus, pressButton, renderApp } from '../../../testing';
+import { screen } from '@testing-library/react-native';
+import { enterText, failWithStatus, hangRequest, pressButton, renderApp } from '../../../testing';
 import { COOKBOOK, RECIPE_ROUTES } from '../testing';
 
 const ENTRY_PATH = '/cookbooks/cookbook-1/recipes/recipe-1';
@@ -8,13 +8,13 @@ async function openCookbook(routes) {
   const app = await renderApp({ path: '/cookbooks/cookbook-1', routes: RECIPE_ROUTES });
   await screen.findByText('Tomato pasta');
   // The refetch after a write stays pending, so the screen shows the write's own result.
-  app.server.setRoutes({ 'GET /me/recipe-library': () => new Promise(() => {}), ...routes });
+  app.server.setRoutes({ 'GET /me/recipe-library': hangRequest, ...routes });
   return app;
 }
 
 async function renameCookbook(name) {
   await pressButton('Rename');
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await enterText('Name', name);
   await pressButton('Save');
 }
 
@@ -47,7 +47,7 @@ test('shows why a name was refused', async () => {
 test('keeps a typed name when the user declines to discard it', async () => {
   await openCookbook();
   await pressButton('Rename');
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Baking');
+  await enterText('Name', 'Baking');
 
   await pressButton('Close');
   await pressButton('Keep editing');

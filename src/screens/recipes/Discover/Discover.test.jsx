@@ -1,5 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, pressButton, renderApp, TEST_USER } from '../../../testing';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  renderApp,
+  respondAfterDelay,
+  TEST_USER,
+  updateDevice,
+} from '../../../testing';
 import { PASTA_RECIPE, RECIPE_ROUTES } from '../testing';
 
 const RECENT_PURCHASES = {
@@ -34,8 +42,7 @@ test('starts the tag filter from the taste preferences', async () => {
 });
 
 test('resets the tag filter to newly saved taste preferences', async () => {
-  const routes = { 'PATCH /me': ({ data }) => ({ ...TEST_USER, ...data }) };
-  const { server } = await openDiscover({ routes });
+  const { server } = await openDiscover();
   await pressButton('Quick', 'checkbox');
 
   await pressButton('My tastes');
@@ -58,7 +65,7 @@ test('adds comma-separated ingredients without duplicates', async () => {
   const { server } = await openDiscover();
   await pressButton('Add');
 
-  fireEvent.changeText(screen.getByLabelText('Ingredient'), 'Leeks, feta, leek,');
+  await enterText('Ingredient', 'Leeks, feta, leek,');
   await pressButton('Show recipes');
 
   expect(getSearchParams(server).ingredients).toBe('Leeks,feta');
@@ -103,18 +110,17 @@ test('loads a photo again when the connection returns', async () => {
     routes: { 'GET /me/recipe-library': { cookbooks: [], recipes: [recipe] } },
   });
   await pressButton(/Tomato pasta/);
-  await act(async () => device.update({ isOnline: false }));
+  await updateDevice(device, { isOnline: false });
   fireEvent(screen.getByLabelText('Tomato pasta'), 'error', { nativeEvent: {} });
   expect(screen.queryByLabelText('Tomato pasta')).toBeNull();
 
-  await act(async () => device.update({ isOnline: true }));
+  await updateDevice(device, { isOnline: true });
 
   expect(screen.getByLabelText('Tomato pasta')).toBeVisible();
 });
 
 test('leaves the loyalty card open when a slow save of the tastes completes', async () => {
-  const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 5000, TEST_USER));
-  await openDiscover({ routes: { 'PATCH /me': respondSlowly } });
+  await openDiscover({ routes: { 'PATCH /me': respondAfterDelay(5000, TEST_USER) } });
   await pressButton('My tastes');
   await pressButton('Save');
   await pressButton('Show loyalty card');

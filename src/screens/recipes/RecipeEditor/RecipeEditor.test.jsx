@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { failWithNetworkError, pressButton, renderApp } from '../../../testing';
+import { screen } from '@testing-library/react-native';
+import { enterText, failWithNetworkError, pressButton, renderApp } from '../../../testing';
 import { PERSONAL_RECIPE, RECIPE_ROUTES } from '../testing';
 
 const SAVE_ROUTE = 'PUT /recipes/recipe-2';
@@ -12,10 +12,6 @@ async function openEditor({ routes, device } = {}) {
   });
   await screen.findByLabelText('Title');
   return app;
-}
-
-function enterText(label, text) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 async function saveRecipe(server) {

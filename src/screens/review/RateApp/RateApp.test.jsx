@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { failWithNetworkError, pressButton, renderApp } from '../../../testing';
+import { screen } from '@testing-library/react-native';
+import { enterText, failWithNetworkError, pressButton, renderApp } from '../../../testing';
 
 const ROUTES = { 'POST /reviews': ({ data }) => data };
 
@@ -41,7 +41,7 @@ test('repeats the id of the review on a retry', async () => {
 
 test('keeps a comment that the user chooses not to discard', async () => {
   await renderForm();
-  fireEvent.changeText(screen.getByLabelText('Comment (optional)'), 'Handy lists');
+  await enterText('Comment (optional)', 'Handy lists');
 
   await pressButton('Back');
   await pressButton('Keep editing');

@@ -1,5 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
-import { failWithNetworkError, failWithStatus, pressButton, renderApp } from '../../../testing';
+import { screen } from '@testing-library/react-native';
+import {
+  failWithNetworkError,
+  failWithStatus,
+  pressButton,
+  renderApp,
+  updateDevice,
+} from '../../../testing';
 import { CARD, LOYALTY_ROUTES, REDEMPTION } from '../../loyalty/testing';
 
 const REDEEM_ROUTE = 'POST /rewards/reward-1/redeem';
@@ -85,7 +91,7 @@ test('disables Redeem offline and gives the reason', async () => {
   const { device } = await openReward();
   await screen.findByText('Teapot');
 
-  await act(async () => device.update({ isOnline: false }));
+  await updateDevice(device, { isOnline: false });
 
   expect(screen.getByRole('button', { name: 'Redeem' })).toBeDisabled();
   expect(screen.getByText('Redeeming needs a connection.')).toBeVisible();

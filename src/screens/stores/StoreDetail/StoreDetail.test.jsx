@@ -1,18 +1,20 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
   advanceTime,
+  enterText,
   failWithNetworkError,
   failWithStatus,
   pressButton,
   renderApp,
+  respondAfterDelay,
   TEST_USER,
+  updateDevice,
 } from '../../../testing';
 import { RIVERSIDE } from '../testing';
 
 const ROUTES = {
   'GET /stores/store-1': RIVERSIDE,
-  'PATCH /me': ({ data }) => ({ ...TEST_USER, ...data }),
   'POST /auth/codes': { challengeId: 'challenge-1' },
   'POST /auth/sessions': { token: 'new-token', user: TEST_USER },
 };
@@ -22,10 +24,10 @@ function renderDetail({ routes, ...options } = {}) {
 }
 
 async function signIn(device) {
-  await act(async () => device.update({ incomingUrl: 'bilberry://sign-in' }));
-  fireEvent.changeText(await screen.findByLabelText('Email'), TEST_USER.email);
+  await updateDevice(device, { incomingUrl: 'bilberry://sign-in' });
+  await enterText('Email', TEST_USER.email);
   await pressButton('Send my code');
-  fireEvent.changeText(await screen.findByLabelText('8-digit code'), '12345678');
+  await enterText('8-digit code', '12345678');
   await screen.findByRole('button', { name: 'Directions' });
   await advanceTime(0);
 }
@@ -79,8 +81,7 @@ test("clears a user's favourite on the server", async () => {
 });
 
 test('keeps a new favourite when an earlier GET /me answers after it', async () => {
-  const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 5000, TEST_USER));
-  await renderDetail({ routes: { 'GET /me': respondSlowly } });
+  await renderDetail({ routes: { 'GET /me': respondAfterDelay(5000, TEST_USER) } });
   await pressButton('Set as favourite store');
 
   await advanceTime(5000);

@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, pressButton, renderApp } from '../../../testing';
+import { screen } from '@testing-library/react-native';
+import { advanceTime, enterText, pressButton, renderApp, updateDevice } from '../../../testing';
 import { RIVERSIDE } from '../testing';
 
 const HILLSIDE = { ...RIVERSIDE, id: 'store-2', name: 'Bilberry Hillside', lat: 53.3 };
@@ -14,7 +14,7 @@ function renderFinder(device, items = [HILLSIDE, RIVERSIDE]) {
 }
 
 async function searchCity(text) {
-  fireEvent.changeText(screen.getByLabelText('Search a town or city'), text);
+  await enterText('Search a town or city', text);
   await advanceTime(250);
 }
 
@@ -69,7 +69,7 @@ test('shows the stores when a slow fix arrives', async () => {
   const { device } = await renderFinder({ locationFailure: 'slow' });
   await advanceTime(6000);
 
-  await act(async () => device.update({ position: { lat: 53.301, lng: -6.2592 } }));
+  await updateDevice(device, { position: { lat: 53.301, lng: -6.2592 } });
 
   expect(await screen.findByText('110 m')).toBeVisible();
 });

@@ -1,5 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
-import { advanceTime, failWithNetworkError, pressButton, renderApp } from '../../../testing';
+import { screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  failWithNetworkError,
+  pressButton,
+  renderApp,
+  updateDevice,
+} from '../../../testing';
 import { MASTERCARD, PAYMENT, VISA } from '../testing';
 
 const TOKEN_ROUTE = 'POST /wallet/pay-token';
@@ -19,7 +25,7 @@ async function openPay({ routes, device = {} } = {}) {
       ...routes,
     },
   });
-  await act(async () => app.device.update(device));
+  await updateDevice(app.device, device);
   await pressButton('Pay in store');
   await advanceTime(0);
   return app;
@@ -48,10 +54,10 @@ test('expires the code although the phone clock is set back', async () => {
 
 test('expires the code after time in the background, where no timer runs', async () => {
   const { device } = await openPay();
-  await act(async () => device.update({ isForeground: false }));
+  await updateDevice(device, { isForeground: false });
 
   jest.setSystemTime(new Date('2027-01-11T10:03:00Z'));
-  await act(async () => device.update({ isForeground: true }));
+  await updateDevice(device, { isForeground: true });
 
   expect(screen.getByText('This code has expired')).toBeVisible();
 });
@@ -98,7 +104,7 @@ test('does not prompt above the loyalty card when the connection returns', async
   const { device } = await openPay({ device: { isOnline: false } });
   await pressButton('Show my loyalty card');
 
-  await act(async () => device.update({ isOnline: true }));
+  await updateDevice(device, { isOnline: true });
 
   expect(device.getCalls('confirmIdentity')).toEqual([]);
 });
@@ -112,7 +118,7 @@ test('needs a connection when the server is unreachable', async () => {
 test('keeps the code when the connection drops at the checkout', async () => {
   const { device } = await openPay();
 
-  await act(async () => device.update({ isOnline: false }));
+  await updateDevice(device, { isOnline: false });
   await advanceTime(2000);
 
   expect(screen.getByLabelText('Payment code')).toBeVisible();

@@ -1,5 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
-import { failWithNetworkError, failWithStatus, pressButton, renderApp } from '../../../testing';
+import { screen } from '@testing-library/react-native';
+import {
+  failWithNetworkError,
+  failWithStatus,
+  pressButton,
+  renderApp,
+  updateDevice,
+} from '../../../testing';
 import { MASTERCARD, PAYMENT, VISA } from '../testing';
 
 const ROUTES = {
@@ -42,7 +48,7 @@ test('saves the card of a deep link that arrives after the browser has closed', 
   const { device } = await openWallet();
   await pressButton('Add a card');
 
-  await act(async () => device.update({ incomingUrl: 'bilberry://wallet?providerToken=pm_1' }));
+  await updateDevice(device, { incomingUrl: 'bilberry://wallet?providerToken=pm_1' });
 
   expect(await screen.findByText('Visa ending 4242 added')).toBeVisible();
 });
