@@ -1,4 +1,5 @@
-import { getVisibleText, pressButton } from './support/actions.js';
+import { randomUUID } from 'node:crypto';
+import { getVisibleText, pressButton, signUp } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { addItems, createSharedList } from './support/lists.js';
 import { publishTaggedOffer } from './support/notifications.js';
@@ -27,6 +28,22 @@ test('A matching offer notifies only the shopper who opted in', async ({
 
   await expect(page.getByRole('dialog').getByText('Smoked tofu').first()).toBeVisible();
   expect((await otherShopper.get('/notifications')).items).toEqual([]);
+});
+
+test('A guest with a favourite store is invited to notifications after signing up', async ({
+  admin,
+  openApp,
+  stack,
+}) => {
+  const store = await publishStore(admin);
+  const page = await openApp({ path: `/stores/${store.id}` });
+  await pressButton(page, 'Set as favourite store');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Sign in');
+  await signUp(page, stack, { email: `${randomUUID()}@example.com`, displayName: 'Niamh' });
+
+  await expect(page.getByRole('heading', { name: 'Hear from Bilberry Harbour?' })).toBeVisible();
 });
 
 test('Twenty list edits make one notification, for the other member', async ({
