@@ -24,6 +24,23 @@ test('A new shopper signs in with the emailed code', async ({ openApp, stack }) 
   await expect(page.getByRole('heading', { name: 'Hello, Niamh' })).toBeVisible();
 });
 
+test('Signing out opens Home and erases the account from the phone', async ({
+  openApp,
+  createShopper,
+}) => {
+  const shopper = await createShopper();
+  const { cardNumber } = await shopper.get('/loyalty/card');
+  const page = await openApp({ path: '/profile', shopper });
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(readStorage).toContain(cardNumber);
+
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('alertdialog'), 'Sign out');
+
+  await expect(page.getByRole('heading', { name: 'Welcome' })).toBeVisible();
+  await expect.poll(readStorage).not.toMatch(new RegExp(`${cardNumber}|${shopper.user.email}`));
+});
+
 test('A recipe draft survives an expired session', async ({ openApp, createShopper, stack }) => {
   const shopper = await createShopper();
   const page = await openApp({ path: '/recipe-editor', shopper });

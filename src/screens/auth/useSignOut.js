@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useStore } from 'react-redux';
 import { useConfirmation } from '../../components';
 import { formatCount } from '../../utils/formatting';
+import { openTab } from '../../utils/navigation';
 import { signOut } from '../../utils/session/thunks';
 import { selectPendingChangeCount } from '../lists/store/selectors';
 
@@ -12,8 +14,9 @@ function describeSignOut(pendingChangeCount) {
   return `You will lose ${changes} still waiting to sync. To keep everything, connect before you sign out.`;
 }
 
-/** Returns a function that asks for confirmation and then signs out. */
+/** Returns a function that asks for confirmation, then signs out and opens Home. */
 export function useSignOut() {
+  const navigation = useNavigation();
   const dispatch = useDispatch();
   const store = useStore();
   const requestConfirmation = useConfirmation();
@@ -26,6 +29,8 @@ export function useSignOut() {
       confirmLabel: 'Sign out',
       isDestructive: true,
     });
-    if (isConfirmed) await dispatch(signOut());
+    if (!isConfirmed) return;
+    openTab(navigation, 'Home');
+    await dispatch(signOut());
   };
 }
