@@ -12,8 +12,8 @@ body {
   margin: 0 auto;
   padding: 16px;
   font:
-    15px/1.4 system-ui,
-    Roboto,
+    15px/1.4 Roboto,
+    system-ui,
     sans-serif;
   color: light-dark(#2c365f, #d6daf0);
   background: light-dark(#f4f6fd, #0f1325);
@@ -57,6 +57,12 @@ form,
   display: flex;
   align-items: center;
   justify-content: space-between;
+  gap: 12px;
+}
+.controls {
+  display: grid;
+  grid-auto-flow: column;
+  grid-auto-columns: 1fr;
   gap: 12px;
 }
 .hint {

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sumAmounts } from '@bilberry/server/src/features/purchases/amounts.js';
+
+const PAYMENT_POLL_INTERVAL_MS = 1000;
 
 function generateReceiptId() {
   return randomUUID().slice(0, 8).toUpperCase();
@@ -25,22 +28,24 @@ async function recordPurchase({ pos, products }, form) {
   return `Receipt ${receiptId}: ${basket.amount} paid, ${points} points earned, balance ${pointsBalance}.`;
 }
 
+/** Returns the payment once it is decided. The server cancels one that stays pending. */
+async function createPayment(pos, request) {
+  let payment = await pos.post('/pos/payments', request);
+  while (payment.status === 'pending') {
+    await sleep(PAYMENT_POLL_INTERVAL_MS);
+    payment = await pos.get(`/pos/payments/${request.paymentId}?storeCode=${request.storeCode}`);
+  }
+  return payment;
+}
+
 async function chargePayToken(context, form) {
   const { storeCode, payToken } = form;
   const paymentId = randomUUID();
   const { amount } = readBasket(context.products, form);
-  const { status, cardNumber } = await context.pos.post('/pos/payments', {
-    paymentId,
-    storeCode,
-    payToken,
-    amount,
-  });
-  if (status === 'approved') return recordPurchase(context, { ...form, cardNumber, paymentId });
-  if (status === 'pending') {
-    await context.pos.post(`/pos/payments/${paymentId}/cancel`, { storeCode });
-    throw new Error('The gateway did not answer, so the payment was cancelled. Take cash instead.');
-  }
-  throw new Error(`The payment was ${status}.`);
+  const request = { paymentId, storeCode, payToken, amount };
+  const { status, cardNumber } = await createPayment(context.pos, request);
+  if (status !== 'approved') throw new Error(`The payment was ${status}.`);
+  return recordPurchase(context, { ...form, cardNumber, paymentId });
 }
 
 async function refundPurchase({ pos }, { storeCode, receiptId, refundAmount }) {

@@ -15,8 +15,8 @@ function renderScannedField(form, name, label) {
     <button type="button" class="outlined" data-scan-into="${name}">Scan with the webcam</button>`;
 }
 
-function renderButton(action, label) {
-  return html`<button name="action" value="${action}">${label}</button>`;
+function renderButton(action, label, variant = 'filled') {
+  return html`<button name="action" value="${action}" class="${variant}">${label}</button>`;
 }
 
 function renderStoreSelect(stores, form) {
@@ -54,9 +54,14 @@ function renderBasket(products, { productNames, prices }) {
         />
       </div>`,
   );
-  return html`${rows}<datalist id="products">
+  return html`<div class="columns">${rows}</div>
+    <datalist id="products">
       ${products.map(({ name }) => html`<option value="${name}"></option>`)}
     </datalist>`;
+}
+
+function renderRow(controls) {
+  return html`<div class="controls">${controls}</div>`;
 }
 
 function renderPanel(title, controls) {
@@ -66,10 +71,13 @@ function renderPanel(title, controls) {
   </section>`;
 }
 
+function renderOutcome({ isError, message }) {
+  return html`<p role="status" class="card ${isError ? 'error' : 'success'}">${message}</p>`;
+}
+
 export function renderSimulator({ stores, products, form: submittedForm, outcome }) {
   const form = { ...DEFAULT_FORM, ...submittedForm };
   const panels = [
-    renderPanel('Basket', [renderBasket(products, form)]),
     renderPanel('Cash with a loyalty card', [
       renderScannedField(form, 'cardNumber', 'Card number'),
       renderButton('recordPurchase', 'Ring up the basket'),
@@ -80,8 +88,10 @@ export function renderSimulator({ stores, products, form: submittedForm, outcome
     ]),
     renderPanel('Reward', [
       renderScannedField(form, 'redemptionCode', 'Collection code'),
-      renderButton('confirmRedemption', 'Hand over'),
-      renderButton('failRedemption', 'Out of stock'),
+      renderRow([
+        renderButton('failRedemption', 'Out of stock', 'outlined'),
+        renderButton('confirmRedemption', 'Hand over'),
+      ]),
     ]),
     renderPanel('Entrance', [
       renderScannedField(form, 'ticketToken', 'Ticket QR'),
@@ -89,8 +99,10 @@ export function renderSimulator({ stores, products, form: submittedForm, outcome
     ]),
     renderPanel('Queue', [
       renderField(form, 'slotCapacity', 'People per slot'),
-      renderButton('activateQueue', 'Switch on'),
-      renderButton('deactivateQueue', 'Switch off'),
+      renderRow([
+        renderButton('deactivateQueue', 'Switch off', 'outlined'),
+        renderButton('activateQueue', 'Switch on'),
+      ]),
     ]),
     renderPanel('Refund', [
       renderField(form, 'receiptId', 'Receipt number'),
@@ -99,7 +111,7 @@ export function renderSimulator({ stores, products, form: submittedForm, outcome
     ]),
   ];
 
-  return html` ${outcome && html`<p role="status" class="card ${outcome.isError ? 'error' : 'success'}">${outcome.message}</p>`}
+  return html`${outcome && renderOutcome(outcome)}
     <p class="hint">
       To scan a code, hold the phone up to the webcam, or paste a screenshot of the code into its
       field.
@@ -107,13 +119,13 @@ export function renderSimulator({ stores, products, form: submittedForm, outcome
     <form method="post" autocomplete="off">
       <!-- Enter presses the first submit button, which could be another panel's. -->
       <button disabled hidden></button>
-      ${renderStoreSelect(stores, form)}
+      ${renderStoreSelect(stores, form)} ${renderPanel('Basket', renderBasket(products, form))}
       <div class="columns">${panels}</div>
     </form>
     <dialog>
       <video width="480"></video>
       <p class="hint">Press Escape to close.</p>
     </dialog>
-    <script src="/zxing.js"></script>
-    <script src="/scanner.js"></script>`;
+    <script src="/scanner.js"></script>
+    <script src="/validation.js"></script>`;
 }

@@ -1,18 +1,14 @@
 import { createReadStream } from 'node:fs';
-import { createRequire } from 'node:module';
 import formBody from '@fastify/formbody';
 import Fastify from 'fastify';
 import { createApiClient } from '../apiClient.js';
+import { decodeBarcodeImage } from '../barcodes.js';
 import { sendPage } from '../html.js';
 import { ACTIONS } from './actions.js';
 import { renderSimulator } from './page.js';
 
-const require = createRequire(import.meta.url);
-
-const SCRIPT_PATHS = {
-  '/zxing.js': require.resolve('@zxing/library/umd/index.min.js'),
-  '/scanner.js': require.resolve('./scanner.js'),
-};
+const SCRIPT_NAMES = ['scanner.js', 'validation.js'];
+const MAX_IMAGE_BYTES = 20_000_000;
 
 /**
  * Serves a page that acts as a checkout and a store entrance for the published `catalogue`.
@@ -42,11 +38,17 @@ export async function startPosSimulator({ port, urls, apiKeys, catalogue }) {
 
   const app = Fastify({ forceCloseConnections: true });
   await app.register(formBody);
-  for (const [url, scriptPath] of Object.entries(SCRIPT_PATHS)) {
-    app.get(url, (request, reply) =>
-      reply.type('text/javascript').send(createReadStream(scriptPath)),
+  app.addContentTypeParser(/^image\//, { parseAs: 'buffer' }, async (request, body) => body);
+  for (const name of SCRIPT_NAMES) {
+    app.get(`/${name}`, (request, reply) =>
+      reply.type('text/javascript').send(createReadStream(new URL(name, import.meta.url))),
     );
   }
+  app.post(
+    '/decode',
+    { bodyLimit: MAX_IMAGE_BYTES },
+    async ({ body }) => (await decodeBarcodeImage(body)) ?? '',
+  );
   app.get('/', (request, reply) => sendSimulator(reply, {}));
   app.post('/', async ({ body }, reply) => sendSimulator(reply, body, await runAction(body)));
 
