@@ -1,10 +1,20 @@
 import { memoize } from 'es-toolkit/function';
-import { createLruCache } from './lruCache.js';
+import { LRUCache } from 'lru-cache';
 import { findCatalogueRevision } from './queries.js';
 
 const MAX_CACHE_BYTES = 32 * 1024 * 1024;
+// Node allocates small Buffers in shared blocks, which one entry can keep alive.
+const MIN_ENTRY_BYTES = 4096;
 
-const getCache = memoize(() => createLruCache(MAX_CACHE_BYTES), { cache: new WeakMap() });
+function createCache() {
+  return new LRUCache({
+    maxSize: MAX_CACHE_BYTES,
+    sizeCalculation: (value, key) => Math.max(key.length + value.length, MIN_ENTRY_BYTES),
+  });
+}
+
+// One cache per database client.
+const getCache = memoize(createCache, { cache: new WeakMap() });
 
 /**
  * Returns the string or Buffer of `loadValue`, which may depend only on `key` and on the tables of
