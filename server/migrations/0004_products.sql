@@ -11,7 +11,9 @@ CREATE TABLE products (
   -- The output of buildSearchKeys.
   search_keys tsvector NOT NULL DEFAULT ''
 );
-CREATE INDEX products_search_keys ON products USING gin (search_keys) WHERE NOT is_withdrawn;
+-- Every search scans the pending list, which an import keeps full. The default limit is 4096 kB.
+CREATE INDEX products_search_keys ON products USING gin (search_keys)
+  WITH (gin_pending_list_limit = 256) WHERE NOT is_withdrawn;
 
 -- Every word that a name or brand has had. Typos are corrected against it.
 CREATE TABLE product_words (word text COLLATE "C" PRIMARY KEY);
