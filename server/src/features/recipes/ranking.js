@@ -37,10 +37,10 @@ export function rankRecipes(searchIndex, { query, tags, availableIngredients, af
   let cutoff = { rank: 0, matchScore: 0 };
   // Newer recipes win ties, so visiting them first raises the cutoff early.
   for (let index = summaries.length - 1; index >= 0; index -= 1) {
+    if (!isTextMatch(index) || summaries[index] === null) continue;
     const matchedCount = matchedCounts[index];
     const matchScore = matchedCount / ingredientCounts[index];
     if (matchScore < cutoff.matchScore) continue;
-    if (summaries[index] === null || !isTextMatch(index)) continue;
     if (dietaryTagCounts[index] < dietaryTags.length) continue;
     if (preferredTags.length > 0 && preferredTagCounts[index] === 0) continue;
 

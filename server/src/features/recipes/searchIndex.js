@@ -49,6 +49,8 @@ export function createSearchIndex() {
   const ingredientPostings = new Map();
   // One flag per slot. Allocating it for each search would cause frequent full garbage collections.
   let isCounted = new Uint8Array();
+  // Lets a search compare its words with a small part of the vocabulary.
+  const wordsByInitial = new Map();
 
   function applyDocument({ recipeId, publicationNumber, document }) {
     if (entryIndexById.has(recipeId)) summaries[entryIndexById.get(recipeId)] = null;
@@ -58,6 +60,9 @@ export function createSearchIndex() {
     ingredientCounts.push(document.summary.ingredientCount);
     publicationNumbers.push(publicationNumber);
     entryIndexById.set(recipeId, entryIndex);
+    for (const word of document.words) {
+      if (!postings.words.has(word)) addPostings(wordsByInitial, [word[0]], word);
+    }
     for (const field of Object.keys(postings))
       addPostings(postings[field], document[field], entryIndex);
     document.ingredientKeys.forEach((keys, ingredientIndex) =>
@@ -75,6 +80,7 @@ export function createSearchIndex() {
 
   function countAvailableIngredients(availableKeys) {
     const counts = new Uint8Array(summaries.length);
+    if (availableKeys.size === 0) return counts;
     const slotCount = summaries.length * SLOTS_PER_RECIPE;
     isCounted = isCounted.length === slotCount ? isCounted.fill(0) : new Uint8Array(slotCount);
     for (const key of availableKeys) {
@@ -92,12 +98,12 @@ export function createSearchIndex() {
     const counts = new Uint8Array(summaries.length);
     queryWords.forEach((queryWord, wordIndex) => {
       const [singularWord] = splitSingularWords(queryWord);
-      postings[field].forEach((entryIndexes, word) => {
-        if (word !== singularWord && !word.startsWith(queryWord)) return;
-        for (const entryIndex of entryIndexes) {
+      const words = wordsByInitial.get(queryWord[0])?.filter((word) => word.startsWith(queryWord));
+      for (const word of new Set(words).add(singularWord)) {
+        for (const entryIndex of postings[field].get(word) ?? []) {
           if (counts[entryIndex] === wordIndex) counts[entryIndex] += 1;
         }
-      });
+      }
     });
     return (entryIndex) => counts[entryIndex] === queryWords.length;
   }
