@@ -10,7 +10,6 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@reduxjs',
   'immer',
   'react-redux',
 ];
@@ -30,6 +29,9 @@ function defineProject(platform) {
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
+      // Already compiled, and slow to transform with a cold cache.
+      '/lib/commonjs/.+\\.js$',
+      '/react-native/Libraries/Renderer/implementations/',
     ],
   };
 }
