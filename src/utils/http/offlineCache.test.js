@@ -46,3 +46,12 @@ test("listCachedResults returns only the endpoint's results, newest first", () =
 
   expect(listCachedResults(state, [{ name: 'getStore' }])).toEqual(['second', 'first']);
 });
+
+test('counts the keys towards the limit and drops the oldest entry', () => {
+  const state = applyWrites([
+    ['getStore', 'a'.repeat(400_000), BROWSING_CACHE, 'first'],
+    ['getStore', 'b'.repeat(400_000), BROWSING_CACHE, 'second'],
+  ]);
+
+  expect(listCachedResults(state, [{ name: 'getStore' }])).toEqual(['second']);
+});

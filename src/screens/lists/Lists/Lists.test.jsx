@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   enterText,
@@ -22,6 +22,13 @@ async function createListOffline() {
   await enterText('List name', 'Party');
   await pressButton('Create list');
   await app.restartApp();
+  return app;
+}
+
+async function startSignOutWithPendingChange() {
+  const app = await createListOffline();
+  await app.restartApp({ initialUrl: 'bilberry://profile' });
+  await pressButton('Sign out');
   return app;
 }
 
@@ -65,14 +72,16 @@ test('stores only the most recently changed lists that fit in storage', async ()
   expect(screen.getByText(/^(Older|Newer)$/)).toHaveTextContent('Newer');
 });
 
-test('warns about pending changes before a sign-out, and then erases them', async () => {
-  const { services, restartApp } = await createListOffline();
-  await restartApp({ initialUrl: 'bilberry://profile' });
-  await pressButton('Sign out');
-  const dialog = within(screen.getByLabelText('Sign out?'));
-  expect(dialog.getByText(/You will lose 1 list change /)).toBeVisible();
+test('warns about pending changes before a sign-out', async () => {
+  await startSignOutWithPendingChange();
 
-  await act(async () => fireEvent.press(dialog.getByRole('button', { name: 'Sign out' })));
+  expect(screen.getByText(/You will lose 1 list change /)).toBeVisible();
+});
+
+test('erases pending changes at sign-out', async () => {
+  const { services } = await startSignOutWithPendingChange();
+
+  await pressButton('Sign out');
 
   expect(await services.storage.getItem('bilberry:pendingLists:v1')).toBe('{}');
 });
