@@ -1,3 +1,4 @@
+import { isConnectionError } from '../../../utils/http/errors';
 import { Skeleton } from '../../atoms/Skeleton/Skeleton';
 import { EmptyState } from '../EmptyState/EmptyState';
 
@@ -9,7 +10,11 @@ export function QueryFallback({ query }) {
       <EmptyState
         icon="cloud-offline-outline"
         title="We couldn't load this"
-        hint="Check your connection, then tap Retry."
+        hint={
+          isConnectionError(query.error)
+            ? 'Check your connection, then tap Retry.'
+            : 'Wait a moment, then tap Retry.'
+        }
       />
     );
   }
@@ -17,7 +22,7 @@ export function QueryFallback({ query }) {
     <EmptyState
       icon="help-circle-outline"
       title="This isn't available"
-      hint="It may have ended or been removed."
+      hint="It may have been removed, or the link is out of date. Go back to carry on."
     />
   );
 }

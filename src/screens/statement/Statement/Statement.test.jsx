@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '../../../testing';
+import { failWithStatus, pressButton, renderApp } from '../../../testing';
 import { LOYALTY_ROUTES, PURCHASE } from '../../loyalty/testing';
 
 const DECEMBER_PURCHASE = { ...PURCHASE, id: 'purchase-0', storeDate: '2026-12-31' };
@@ -39,6 +39,12 @@ test('loads the next page at the end of the list', async () => {
   fireEvent(await screen.findByText('January 2027'), 'endReached');
 
   expect(await screen.findByText('December 2026')).toBeVisible();
+});
+
+test('advises waiting after a server error', async () => {
+  await openStatement({ 'GET /purchases': failWithStatus(500) });
+
+  expect(await screen.findByText('Wait a moment, then tap Retry.')).toBeVisible();
 });
 
 test('describes the chart to screen readers', async () => {
