@@ -88,6 +88,8 @@ module.exports = {
   plugins: [
     withMapsKeyCheck,
     'expo-background-task',
+    // An app that is built with Xcode 27 does not launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {
