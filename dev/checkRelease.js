@@ -1,13 +1,10 @@
 // Checks the permissions of a release build and the bundles that `npm run build:app` wrote.
-import { readBundle } from './release/bundles.js';
+import { inspectBundle } from './release/bundles.js';
 import { readPermissions } from './release/permissions.js';
 import { findBundleErrors, findPermissionErrors } from './release/rules.js';
 
-const PROJECT_DIRECTORY = new URL('..', import.meta.url);
-const OUTPUT_DIRECTORY = new URL('dist/', PROJECT_DIRECTORY);
-
-for (const [platform, permissions] of Object.entries(await readPermissions(PROJECT_DIRECTORY))) {
-  const bundle = await readBundle(OUTPUT_DIRECTORY, platform);
+for (const [platform, permissions] of Object.entries(await readPermissions())) {
+  const bundle = await inspectBundle(platform);
   console.log(
     `${platform}: ${bundle.bytecode.length} bytes, ${bundle.modulePaths.length} modules, ${permissions.length} permissions`,
   );

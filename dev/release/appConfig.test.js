@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { execa } from 'execa';
-
-const PROJECT_DIRECTORY = new URL('../..', import.meta.url);
+import { PROJECT_DIRECTORY, runProjectCommand } from './commands.js';
 
 /** Evaluates app.config.js in a process that has only the variables of `env`. */
 async function loadAppConfig(env) {
@@ -41,10 +40,8 @@ test('rejects a BUILD_NUMBER that is not an integer', async () => {
 });
 
 test('generates no Android manifest without a maps key', async () => {
-  const introspection = execa('expo', ['config', '--type', 'introspect'], {
-    cwd: PROJECT_DIRECTORY,
-    preferLocal: true,
-    env: { GOOGLE_MAPS_ANDROID_KEY: '', EXPO_NO_DOTENV: '1', EXPO_OFFLINE: '1' },
+  const introspection = runProjectCommand('expo', ['config', '--type', 'introspect'], {
+    GOOGLE_MAPS_ANDROID_KEY: '',
   });
 
   await assert.rejects(introspection, /GOOGLE_MAPS_ANDROID_KEY is required/);

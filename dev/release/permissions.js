@@ -1,27 +1,17 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { execa } from 'execa';
+import { runProjectCommand } from './commands.js';
 
-const RELEASE_SETTINGS = {
-  API_URL: 'https://api.bilberry.example',
-  GOOGLE_MAPS_ANDROID_KEY: 'example-key',
-};
-
-async function runJsonCommand(projectDirectory, command, args) {
-  const { stdout } = await execa(command, [...args, '--json'], {
-    cwd: projectDirectory,
-    preferLocal: true,
-    env: { ...RELEASE_SETTINGS, EXPO_OFFLINE: '1', EXPO_NO_DOTENV: '1', EXPO_NO_TELEMETRY: '1' },
-  });
-  return JSON.parse(stdout);
+async function runJsonCommand(command, args) {
+  return JSON.parse(await runProjectCommand(command, [...args, '--json']));
 }
 
 /** Returns the path of the manifest of each Expo module and React Native library in the build. */
-async function listLibraryManifests(projectDirectory) {
+async function listLibraryManifests() {
   const [{ modules }, { dependencies }] = await Promise.all(
     ['resolve', 'react-native-config'].map((subcommand) =>
-      runJsonCommand(projectDirectory, 'expo-modules-autolinking', [subcommand, '-p', 'android']),
+      runJsonCommand('expo-modules-autolinking', [subcommand, '-p', 'android']),
     ),
   );
   const projects = [
@@ -39,10 +29,10 @@ export function parseManifestPermissions(xml) {
 }
 
 /** Merges the app's manifest with those of its libraries, as Gradle does. */
-async function listAndroidPermissions(projectDirectory, { manifest }) {
+async function listAndroidPermissions({ manifest }) {
   const entries = manifest['uses-permission'].map((element) => element.$);
   const names = new Set(entries.map((entry) => entry['android:name']));
-  for (const path of await listLibraryManifests(projectDirectory)) {
+  for (const path of await listLibraryManifests()) {
     for (const name of parseManifestPermissions(await readFile(path, 'utf8'))) names.add(name);
   }
   for (const entry of entries) {
@@ -60,11 +50,11 @@ function listIosPermissions({ infoPlist, entitlements }) {
 }
 
 /** Returns `{ ios, android }`, the names of the permissions that a release build declares. */
-export async function readPermissions(projectDirectory) {
-  const config = await runJsonCommand(projectDirectory, 'expo', ['config', '--type', 'introspect']);
+export async function readPermissions() {
+  const config = await runJsonCommand('expo', ['config', '--type', 'introspect']);
   const { ios, android } = config._internal.modResults;
   return {
     ios: listIosPermissions(ios),
-    android: await listAndroidPermissions(projectDirectory, android.manifest),
+    android: await listAndroidPermissions(android.manifest),
   };
 }
