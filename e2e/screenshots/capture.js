@@ -41,7 +41,7 @@ async function findAccessibilityViolations(page) {
 
 /** Returns a PNG of `page` once its content has loaded and its transitions have ended. */
 export async function takeScreenshot(page) {
-  await page.getByRole('heading').first().waitFor();
+  await page.getByRole('heading', { includeHidden: true }).first().waitFor({ state: 'attached' });
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   return page.screenshot();

@@ -1,6 +1,7 @@
 import { blockApi, pressButton, updateDevice } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 import { addItem, createList, joinList } from '../support/lists.js';
+import { recordPurchase } from '../support/loyalty.js';
 import { captureScreen } from './capture.js';
 
 test('seeded lists', async ({ openApp, anna }) => {
@@ -84,6 +85,30 @@ test('scanner', async ({ openApp, createShopper }) => {
 
   await updateDevice(page, { scannedBarcode: '96385074' });
   await captureScreen(page, 'lists-scanner-unknown');
+});
+
+test('scanner without the camera', async ({ openApp, createShopper }) => {
+  const shopper = await createShopper();
+  const page = await openApp({
+    shopper,
+    path: `/lists/${(await createList(shopper)).id}`,
+    deviceState: { cameraPermission: 'denied' },
+  });
+  await pressButton(page, 'Scan a barcode');
+  await captureScreen(page, 'lists-scanner-denied');
+
+  await pressButton(page, 'Type it in');
+  await captureScreen(page, 'lists-scanner-typed');
+});
+
+test('items on a receipt', async ({ openApp, createShopper, anna, pos }) => {
+  const shopper = await createShopper({ favouriteStoreId: anna.user.favouriteStoreId });
+  const list = await createList(shopper, { items: [{ text: 'Party hamper' }, { text: 'Butter' }] });
+  const { cardNumber } = await shopper.get('/loyalty/card');
+  await recordPurchase(pos, { cardNumber, amount: '42.80' });
+  const page = await openApp({ shopper, path: `/lists/${list.id}` });
+  await page.getByText('on your receipt').waitFor();
+  await captureScreen(page, 'lists-receipt');
 });
 
 test('invite page', async ({ page, createShopper }) => {

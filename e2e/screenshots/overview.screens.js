@@ -8,6 +8,9 @@ import { writeSheet } from './sheet.js';
 // docs/images/bilberry.png is a copy of this sheet.
 test('overview', async ({ openApp, anna }) => {
   const page = await openApp({ shopper: anna });
+  // The store is open at noon.
+  await page.clock.setSystemTime(new Date().setUTCHours(12));
+  await page.reload();
   await page.getByLabel('Progress to your next reward').waitFor();
   const home = await takeScreenshot(page);
 
@@ -30,5 +33,5 @@ test('overview', async ({ openApp, anna }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   const card = await takeScreenshot(page);
 
-  await writeSheet('bilberry', [home, list, card, flyer, recipes]);
+  await writeSheet('bilberry', [home, list, card, flyer, recipes], { palette: true });
 });

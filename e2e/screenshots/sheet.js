@@ -18,7 +18,7 @@ function drawCornerMask({ width, height }) {
 }
 
 /** Writes screenshots/`name`.png with the PNG buffers `screenshots` side by side. */
-export async function writeSheet(name, screenshots) {
+export async function writeSheet(name, screenshots, pngOptions) {
   const layers = [];
   let width = GAP;
   let height = 0;
@@ -34,6 +34,6 @@ export async function writeSheet(name, screenshots) {
   await sharp({ create: { width, height, channels: 3, background: BACKGROUND_COLOR } })
     .composite(layers)
     .removeAlpha()
-    .png({ adaptiveFiltering: true })
+    .png(pngOptions)
     .toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
 }
