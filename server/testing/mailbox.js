@@ -13,6 +13,7 @@ export async function startTestMailbox() {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     onConnect(session, acceptConnection) {
       if (!isUnresponsive) acceptConnection();
     },
