@@ -8,6 +8,7 @@ import { lockTable, runDuringOutage } from '../testing/databaseFaults.js';
 import { createUser } from '../testing/factories.js';
 import { startTestServer } from '../testing/testServer.js';
 import { waitUntil } from '../testing/waitUntil.js';
+import { createAdapterPool } from './clients/adapterPool.js';
 import { enqueueJob } from './jobs/queries.js';
 import { buildLoggerOptions } from './plugins/logging.js';
 
@@ -62,6 +63,15 @@ test('answers a write with 401 if its account is deleted after authentication', 
   const response = await user.post('/lists', Readable.from(streamBody()), { headers });
 
   assert.equal(response.json().code, 'UNAUTHENTICATED');
+});
+
+test('closes while the socket adapter is still connecting', async () => {
+  const pool = createAdapterPool(config.DATABASE_URL);
+  const connectionPromise = pool.connect();
+
+  await pool.end();
+
+  await assert.rejects((await connectionPromise).query('SELECT 1'), /was closed/);
 });
 
 test('answers incomplete headers with 408', async () => {

@@ -1,27 +1,7 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { createPool } from '../clients/database.js';
+import { createAdapterPool } from '../clients/adapterPool.js';
 import { authenticateSession } from '../features/auth/sessionService.js';
-
-// The adapter holds one connection for LISTEN and publishes on the others.
-const ADAPTER_POOL_SIZE = 3;
-
-/**
- * The adapter does not release its LISTEN connection when PostgreSQL closes it. Without this, each
- * database restart would take one connection from the pool for good.
- */
-function createAdapterPool(databaseUrl) {
-  const pool = createPool(databaseUrl, ADAPTER_POOL_SIZE);
-  const acquiredConnections = new Set();
-  pool.on('acquire', (connection) => acquiredConnections.add(connection));
-  pool.on('release', (error, connection) => acquiredConnections.delete(connection));
-  pool.on('connect', (connection) => {
-    connection.once('end', () => {
-      if (acquiredConnections.has(connection)) connection.release(true);
-    });
-  });
-  return pool;
-}
 
 /**
  * Accepts sockets with a session token and returns `events`, which reaches them in every server
