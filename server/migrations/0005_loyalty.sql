@@ -90,7 +90,9 @@ CREATE TABLE purchases (
   lines jsonb NOT NULL,
   UNIQUE (store_id, receipt_id)
 );
-CREATE INDEX ON purchases (card_id, at, id);
+-- A card's purchases are each on a different page, so the statement reads only this index.
+CREATE INDEX purchases_by_card ON purchases (card_id, at, id)
+  INCLUDE (store_id, store_local_at, amount, discount, points, refunded_amount, refunded_points);
 
 CREATE TABLE purchase_refunds (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
