@@ -4,6 +4,7 @@ import { normalizeEan } from '@bilberry/domain';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { uniq } from 'es-toolkit/array';
+import { createLruCache } from '../cache/lruCache.js';
 import { InvalidValueError } from '../errors/InvalidValueError.js';
 
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+?\d+$/i;
@@ -25,6 +26,10 @@ const DATE_FORMATS = [
 ];
 // It gives a two-digit year its century.
 const REFERENCE_DATE = new Date(2050, 0, 1);
+const DATE_CACHE_BYTES = 4 * 1024 * 1024;
+
+// Trying every format is slow, and the rows of a file share few dates.
+const datesByText = createLruCache(DATE_CACHE_BYTES);
 
 /** Reads a code of digits, such as a barcode or a card number, and keeps its leading zeros. */
 export function parseDigitsCell(text, field) {
@@ -80,8 +85,7 @@ export function parseMoneyCell(text, field) {
   return `${units.replace(/\D/g, '')}.${fraction.padEnd(2, '0')}`;
 }
 
-/** Returns a 'YYYY-MM-DD' date. "01/02/2027" is ambiguous and is refused. */
-export function parseDateCell(text, field) {
+function parseDate(text, field) {
   const dates = uniq(
     DATE_FORMATS.map((dateFormat) => parse(text.replace(MIDNIGHT, ''), dateFormat, REFERENCE_DATE))
       .filter((date) => date.getFullYear() >= 1900)
@@ -93,6 +97,12 @@ export function parseDateCell(text, field) {
       ? 'must be a date such as 2027-01-31'
       : `is ambiguous: write ${dates.join(' or ')}`;
   throw new InvalidValueError(field, requirement, text);
+}
+
+/** Returns a 'YYYY-MM-DD' date. "01/02/2027" is ambiguous and is refused. */
+export function parseDateCell(text, field) {
+  if (!datesByText.get(text)) datesByText.set(text, parseDate(text, field));
+  return datesByText.get(text);
 }
 
 /** Splits a cell at commas, semicolons, vertical bars and line breaks. */
