@@ -1,5 +1,5 @@
 // Stored search data depends on this file. After a change, run `npm run db:rebuild-search`.
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 import pluralize from 'pluralize';
 
 const NON_ASCII_RUNS = /[^ -~]+/g;

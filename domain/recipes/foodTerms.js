@@ -1,5 +1,5 @@
 // Stored search data depends on this file. After a change, run `npm run db:rebuild-search`.
-import { once } from 'es-toolkit/function';
+import { once } from 'es-toolkit/function/once';
 import { splitSingularWords } from '../text.js';
 import { buildVocabulary } from './vocabulary.js';
 
