@@ -20,3 +20,13 @@ export function toDecimalString(minorUnits) {
   const fractionDigits = String(magnitude % MINOR_UNITS_PER_UNIT).padStart(2, '0');
   return `${sign}${Math.floor(magnitude / MINOR_UNITS_PER_UNIT)}.${fractionDigits}`;
 }
+
+/** Returns the decimal string `amount` with two fraction digits. */
+export function normalizeAmount(amount) {
+  return toDecimalString(toMinorUnits(amount));
+}
+
+/** Returns the exact sum of the decimal strings `amounts`. */
+export function sumAmounts(amounts) {
+  return toDecimalString(amounts.reduce((sum, amount) => sum + toMinorUnits(amount), 0));
+}

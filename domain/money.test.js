@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { toDecimalString, toMinorUnits } from './money.js';
+import { sumAmounts, toDecimalString, toMinorUnits } from './money.js';
 
 test('toMinorUnits pads a single fraction digit', () => {
   assert.equal(toMinorUnits('12.3'), 1230);
@@ -21,4 +21,8 @@ test('toMinorUnits is the inverse of toDecimalString', () => {
   });
 
   fc.assert(property, { seed: 1 });
+});
+
+test('sumAmounts adds without floating-point error', () => {
+  assert.equal(sumAmounts(['0.1', '0.2', '-0.30']), '0.00');
 });

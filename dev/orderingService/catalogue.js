@@ -1,4 +1,4 @@
-import { toDecimalString, toMinorUnits } from '@bilberry/domain';
+import { sumAmounts, toDecimalString, toMinorUnits } from '@bilberry/domain';
 
 export const MAX_QUANTITY = 9;
 
@@ -30,6 +30,5 @@ export function priceBasket(form) {
       qty,
       total: toDecimalString(qty * toMinorUnits(price)),
     }));
-  const totalMinorUnits = lines.reduce((sum, line) => sum + toMinorUnits(line.total), 0);
-  return { lines, total: toDecimalString(totalMinorUnits) };
+  return { lines, total: sumAmounts(lines.map((line) => line.total)) };
 }

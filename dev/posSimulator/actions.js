@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sumAmounts } from '@bilberry/server/src/features/purchases/amounts.js';
+import { sumAmounts } from '@bilberry/domain';
 
 const PAYMENT_POLL_INTERVAL_MS = 1000;
 

@@ -1,4 +1,4 @@
-import { toDecimalString, toMinorUnits } from '@bilberry/domain';
+import { sumAmounts, toDecimalString, toMinorUnits } from '@bilberry/domain';
 
 const MS_PER_DAY = 86_400_000;
 const DISCOUNT_RATE = 0.25;
@@ -52,7 +52,7 @@ function buildPurchase(weeksAgo, { stores, products }) {
   return {
     storeCode: stores[weeksAgo % 5 === 2 ? 2 : 0].storeCode,
     at: at.toISOString(),
-    amount: toDecimalString(lines.reduce((sum, line) => sum + toMinorUnits(line.total), 0)),
+    amount: sumAmounts(lines.map((line) => line.total)),
     lines,
   };
 }

@@ -43,21 +43,21 @@ async function addOrderingActivity(server, user) {
 }
 
 async function addListActivity(server, user) {
-  const friend = await createUser(server, { displayName: 'Marco' });
-  await addMember(user, await createList(user), friend);
-  const friendList = await addMember(friend, await createList(friend, 'Party'), user);
-  await syncList(user, friendList, [buildChange({ text: 'Balloons' })]);
-  return { friend, friendList };
+  const otherUser = await createUser(server, { displayName: 'Marco' });
+  await addMember(user, await createList(user), otherUser);
+  const otherUserList = await addMember(otherUser, await createList(otherUser, 'Party'), user);
+  await syncList(user, otherUserList, [buildChange({ text: 'Balloons' })]);
+  return { otherUser, otherUserList };
 }
 
 /** Leaves sent notifications, and one list edit that is still waiting to be sent. */
-async function addNotificationActivity(server, { user, store, friendList }) {
+async function addNotificationActivity(server, { user, store, otherUserList }) {
   await user.patch('/me', { favouriteStoreId: store.id, tastePrefs: ['vegan'] });
   await user.put('/me/push-token', { pushToken: 'phone-1' });
   await setPreferences(user, { offers: true });
   await createPromotion(server, { storeCodes: [store.storeCode], tags: ['vegan'] });
   await runNotificationJobs(server);
-  await syncList(user, friendList, [buildChange({ text: 'Candles' })]);
+  await syncList(user, otherUserList, [buildChange({ text: 'Candles' })]);
 }
 
 /**
@@ -77,9 +77,9 @@ export async function createActiveAccount(server) {
   await addRecipeActivity(user);
   await addOrderingActivity(server, user);
   const loyaltyRecords = await addLoyaltyActivity(server, { user, storeCode: store.storeCode });
-  const { friend, friendList } = await addListActivity(server, user);
-  await addNotificationActivity(server, { user, store, friendList });
-  return { user, friend, friendList, checkout, slot, ...loyaltyRecords };
+  const { otherUser, otherUserList } = await addListActivity(server, user);
+  await addNotificationActivity(server, { user, store, otherUserList });
+  return { user, otherUser, otherUserList, checkout, slot, ...loyaltyRecords };
 }
 
 /** Returns the tables, of any schema, with a row that contains one of `values` as text or bytes. */

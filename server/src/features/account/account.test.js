@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
@@ -8,6 +7,7 @@ import { createList, syncList } from '../../../testing/lists.js';
 import { createCardholder, getPointsBalance, refundPurchase } from '../../../testing/loyalty.js';
 import { readInboxBodies } from '../../../testing/notifications.js';
 import { postBooking } from '../../../testing/queue.js';
+import { waitUntil } from '../../../testing/waitUntil.js';
 import { startWalletTestServer } from '../../../testing/wallet.js';
 
 const server = await startWalletTestServer({ ORDERING_URL: 'https://shop.example' });
@@ -21,7 +21,7 @@ async function createDeletedAccount() {
 async function waitUntilBlockedByLock() {
   const sql = `SELECT FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  while (!(await server.db.queryRow(sql))) await setImmediate();
+  await waitUntil(() => server.db.queryRow(sql));
 }
 
 test("the export holds every feature's data", async () => {
@@ -52,11 +52,11 @@ test("the export holds every feature's data", async () => {
 });
 
 test("the export holds no credential and no other user's address", async () => {
-  const { user, friend, checkout } = await createActiveAccount(server);
+  const { user, otherUser, checkout } = await createActiveAccount(server);
 
   const { body } = await user.get('/me/export');
 
-  const secrets = [user.token, checkout.card.providerToken, friend.email, 'Hash"'];
+  const secrets = [user.token, checkout.card.providerToken, otherUser.email, 'Hash"'];
   assert.deepEqual(
     secrets.filter((secret) => body.includes(secret)),
     [],
@@ -98,9 +98,9 @@ test("the deletion disconnects the user's other phones", async () => {
 });
 
 test('the deletion frees a booked slot', async () => {
-  const { friend, slot } = await createDeletedAccount();
+  const { otherUser, slot } = await createDeletedAccount();
 
-  assert.equal((await postBooking(friend, slot)).statusCode, 201);
+  assert.equal((await postBooking(otherUser, slot)).statusCode, 201);
 });
 
 test('the deletion detaches the payment card at the gateway', async () => {
@@ -112,12 +112,12 @@ test('the deletion detaches the payment card at the gateway', async () => {
 });
 
 test("the user's items stay on another user's list without their name", async () => {
-  const { friend, friendList } = await createDeletedAccount();
+  const { otherUser, otherUserList } = await createDeletedAccount();
 
-  const list = await syncList(friend, friendList);
+  const list = await syncList(otherUser, otherUserList);
 
   assert.equal(list.items.length, 2);
-  assert.doesNotMatch(JSON.stringify([list, await readInboxBodies(friend)]), /Anna/);
+  assert.doesNotMatch(JSON.stringify([list, await readInboxBodies(otherUser)]), /Anna/);
 });
 
 test('the POS can refund the purchase and the payment of a deleted account', async () => {

@@ -9,7 +9,7 @@ const server = await startTestServer();
 const BODY = 'Our bakery opens on Saturday.';
 
 /** Returns a new store, one of its subscribers and the request for an announcement to that store. */
-async function createAudience() {
+async function prepareAnnouncement() {
   const store = await createStore(server);
   const user = await createSubscriber(server, { store, kind: 'storeNews' });
   const request = { id: randomUUID(), title: 'Bakery', body: BODY, storeCodes: [store.storeCode] };
@@ -23,8 +23,8 @@ async function sendAnnouncement(request) {
 }
 
 test('reaches only the subscribers of the named stores', async () => {
-  const { store, user, request } = await createAudience();
-  const { user: otherSubscriber } = await createAudience();
+  const { store, user, request } = await prepareAnnouncement();
+  const { user: otherSubscriber } = await prepareAnnouncement();
   const nonSubscriber = await createUser(server, { favouriteStoreId: store.id });
 
   await sendAnnouncement(request);
@@ -42,7 +42,7 @@ test('a chain-wide announcement reaches a subscriber without a favourite store',
 });
 
 test('a replay answers 200 with the current state', async () => {
-  const { request } = await createAudience();
+  const { request } = await prepareAnnouncement();
   await sendAnnouncement(request);
 
   const response = await sendAnnouncement(request);
@@ -51,7 +51,7 @@ test('a replay answers 200 with the current state', async () => {
 });
 
 test('rejects the same id with other content', async () => {
-  const { request } = await createAudience();
+  const { request } = await prepareAnnouncement();
   await sendAnnouncement(request);
 
   const response = await sendAnnouncement({ ...request, title: 'Butcher' });
@@ -60,7 +60,7 @@ test('rejects the same id with other content', async () => {
 });
 
 test('names an unknown store code', async () => {
-  const { request } = await createAudience();
+  const { request } = await prepareAnnouncement();
 
   const response = await sendAnnouncement({ ...request, storeCodes: ['NOPE'] });
 
@@ -71,7 +71,7 @@ test('names an unknown store code', async () => {
 });
 
 test('a retried job sends nothing twice', async () => {
-  const { user, request } = await createAudience();
+  const { user, request } = await prepareAnnouncement();
   await sendAnnouncement(request);
 
   await server.runJob('sendAnnouncement', { id: request.id });
@@ -80,7 +80,7 @@ test('a retried job sends nothing twice', async () => {
 });
 
 test('a withdrawal removes the announcement from the inboxes', async () => {
-  const { user, request, url } = await createAudience();
+  const { user, request, url } = await prepareAnnouncement();
   await sendAnnouncement(request);
 
   await server.admin.delete(url);
@@ -90,7 +90,7 @@ test('a withdrawal removes the announcement from the inboxes', async () => {
 });
 
 test('a withdrawal stops a delivery that has not started', async () => {
-  const { request, url } = await createAudience();
+  const { request, url } = await prepareAnnouncement();
   await server.admin.post('/admin/announcements', request);
 
   await server.admin.delete(url);
@@ -100,7 +100,7 @@ test('a withdrawal stops a delivery that has not started', async () => {
 });
 
 test('lists the newest announcement first', async () => {
-  const { request } = await createAudience();
+  const { request } = await prepareAnnouncement();
   await sendAnnouncement(request);
   server.clock.advanceTime({ days: 1 });
   await sendAnnouncement({ ...request, id: 'newest' });
@@ -111,7 +111,7 @@ test('lists the newest announcement first', async () => {
 });
 
 test('reaches more subscribers than one batch holds', async () => {
-  const { store, request, url } = await createAudience();
+  const { store, request, url } = await prepareAnnouncement();
   await server.db.query(
     `WITH new_users AS (
        INSERT INTO users (email, favourite_store_id, created_at)

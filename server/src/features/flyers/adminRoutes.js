@@ -1,6 +1,6 @@
 import { registerRecordRoutes } from '../../http/recordRoutes.js';
 import { publishFlyer } from './adminService.js';
-import { findFlyerByCode, listFlyers, withdrawFlyer } from './queries.js';
+import { findFlyerByCode, listFlyers, markFlyerWithdrawn } from './queries.js';
 import { ADMIN_FLYER, FLYER_INPUT, FLYER_PARAMS } from './schemas.js';
 
 export function registerFlyerAdminRoutes(app, context) {
@@ -30,7 +30,7 @@ export function registerFlyerAdminRoutes(app, context) {
     },
     listRecords: (range) => listFlyers(db, range),
     findRecord: (flyerCode) => findFlyerByCode(db, flyerCode),
-    withdrawRecord: (flyerCode) => withdrawFlyer(db, flyerCode),
+    withdrawRecord: (flyerCode) => markFlyerWithdrawn(db, flyerCode),
     pageSize: 20,
   });
 }

@@ -20,14 +20,22 @@ async function listTitles(store) {
   return items.map((flyer) => flyer.title);
 }
 
-test("lists a flyer until the end of validTo by the store's date", async () => {
-  await createFlyer(server, { validTo: '2027-01-17' });
+for (const [title, instant, expectedTitles] of [
+  [
+    "lists a flyer until the end of validTo by the store's date",
+    '2027-01-17T22:59:59Z',
+    ['Fresh picks'],
+  ],
+  ['hides a flyer after validTo', '2027-01-17T23:00:00Z', []],
+]) {
+  test(title, async () => {
+    await createFlyer(server, { validTo: '2027-01-17' });
 
-  server.clock.setTime('2027-01-17T22:59:59Z');
-  assert.deepEqual(await listTitles(rome), ['Fresh picks']);
-  server.clock.setTime('2027-01-17T23:00:00Z');
-  assert.deepEqual(await listTitles(rome), []);
-});
+    server.clock.setTime(instant);
+
+    assert.deepEqual(await listTitles(rome), expectedTitles);
+  });
+}
 
 test('lists a flyer with storeCodes only in those stores', async () => {
   await createFlyer(server, { flyerCode: 'A', title: 'Everywhere' });

@@ -60,7 +60,7 @@ export function upsertFlyer(db, flyer) {
   );
 }
 
-export function withdrawFlyer(db, flyerCode) {
+export function markFlyerWithdrawn(db, flyerCode) {
   return db.queryRow('UPDATE flyers SET is_withdrawn = true WHERE flyer_code = $1 RETURNING id', [
     flyerCode,
   ]);

@@ -1,6 +1,6 @@
 import { isOfferValid, resolveHotspots } from '@bilberry/domain';
 import { ApiError } from '../../errors/ApiError.js';
-import { findPromotionsOnDate } from '../promotions/queries.js';
+import { listPromotionsByIdsOnDate } from '../promotions/queries.js';
 import { buildOfferScope, loadOfferScope } from '../promotions/service.js';
 import { findFlyer, listFlyersOnDate } from './queries.js';
 
@@ -26,7 +26,7 @@ export async function getCurrentFlyer(context, { flyerId, storeId }) {
   if (!isOfferValid(flyer, scope.date)) throw new ApiError('FLYER_NOT_FOUND', { flyerId });
 
   const { promotionIds } = flyer;
-  const promotions = await findPromotionsOnDate(context.db, { ...scope, promotionIds });
+  const promotions = await listPromotionsByIdsOnDate(context.db, { ...scope, promotionIds });
   const pages = resolveHotspots(flyer.pages, promotions);
   return { ...flyer, pages, promotions, utcOffsets: scope.utcOffsets };
 }

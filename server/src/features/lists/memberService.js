@@ -1,7 +1,7 @@
 import { ApiError } from '../../errors/ApiError.js';
 import {
   assertListOwner,
-  emitListChange,
+  emitListChanged,
   publishListDeletion,
   publishListUpdate,
   runListTransaction,
@@ -19,7 +19,7 @@ async function endMembership(context, list, userId) {
   await deleteMember(context.db, { listId, userId });
   const ownerId = list.ownerId === userId ? successor.userId : list.ownerId;
   await publishListUpdate(context, listId, { ownerId });
-  emitListChange(context, [userId], { listId });
+  emitListChanged(context, [userId], { listId });
 }
 
 export function leaveList(context, { listId, userId }) {

@@ -5,7 +5,7 @@ import { deleteListRow, findList, insertList, lockListRow, updateList } from './
 import { listMemberIds } from './sharingQueries.js';
 
 /** Tells `userIds` to sync the list. `version` is undefined if they no longer have it. */
-export function emitListChange({ db, events }, userIds, { listId, version }) {
+export function emitListChanged({ db, events }, userIds, { listId, version }) {
   db.runAfterCommit(() => events.emitToUsers(userIds, 'list:changed', { listId, version }));
 }
 
@@ -30,12 +30,12 @@ export function runListTransaction(context, { listId, userId }, runStatements) {
 export async function publishListUpdate(context, listId, changes) {
   const { db, clock } = context;
   const { version } = await updateList(db, { listId, ...changes, now: clock.now() });
-  emitListChange(context, await listMemberIds(db, listId), { listId, version });
+  emitListChanged(context, await listMemberIds(db, listId), { listId, version });
 }
 
 /** Deletes a locked list and tells its members. */
 export async function publishListDeletion(context, listId) {
-  emitListChange(context, await listMemberIds(context.db, listId), { listId });
+  emitListChanged(context, await listMemberIds(context.db, listId), { listId });
   await deleteListRow(context.db, listId);
 }
 

@@ -4,7 +4,7 @@ import { getListNotificationDueAt } from '../notifications/triggerService.js';
 import { resolveChanges } from './changeService.js';
 import { listDeletedItems, upsertItems } from './itemQueries.js';
 import { findListVersion } from './queries.js';
-import { emitListChange, getList, runListTransaction } from './service.js';
+import { emitListChanged, getList, runListTransaction } from './service.js';
 
 /** Returns the list, or undefined if the caller already has its current version. */
 async function pollList(context, { listId, userId, version, updatedAt }) {
@@ -46,7 +46,7 @@ async function applyChanges(context, list, { userId: editorId, changes: requestC
 
   const { version, updatedAt } = savedList;
   const memberIds = list.members.map((member) => member.userId);
-  emitListChange(context, memberIds, { listId: list.id, version });
+  emitListChanged(context, memberIds, { listId: list.id, version });
   return { ...list, ...result, version, updatedAt, isSaved: true };
 }
 

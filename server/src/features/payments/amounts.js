@@ -5,7 +5,3 @@ export function assertPositiveAmount(amount) {
   if (toMinorUnits(amount) > 0) return;
   throw new InvalidValueError('amount', 'must be at least "0.01"', amount);
 }
-
-export function isSameAmount(amount, otherAmount) {
-  return toMinorUnits(amount) === toMinorUnits(otherAmount);
-}

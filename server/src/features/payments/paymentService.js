@@ -1,11 +1,11 @@
-import { toMinorUnits } from '@bilberry/domain';
+import { normalizeAmount, toMinorUnits } from '@bilberry/domain';
 import { ApiError } from '../../errors/ApiError.js';
 import { IdempotencyConflictError } from '../../errors/IdempotencyConflictError.js';
 import { hashToken } from '../../security/tokens.js';
 import { findLoyaltyCardByUser } from '../loyalty/queries.js';
 import { markPayTokenUsed } from '../wallet/payTokenQueries.js';
 import { getUsablePayToken } from '../wallet/payTokenService.js';
-import { assertPositiveAmount, isSameAmount } from './amounts.js';
+import { assertPositiveAmount } from './amounts.js';
 import { findPaymentByChargeKey, insertPayment } from './paymentQueries.js';
 import { enqueueReconciliation, getRecoveryDelayMs } from './scheduling.js';
 import {
@@ -29,7 +29,8 @@ export async function verifyPayToken(context, payToken) {
 function assertSameRequest(payment, { payToken, amount }) {
   const wasCancelledFirst = payment.payTokenHash === null;
   if (wasCancelledFirst) return;
-  if (!isSameAmount(payment.amount, amount) || !payment.payTokenHash.equals(hashToken(payToken))) {
+  const isSameToken = payment.payTokenHash.equals(hashToken(payToken));
+  if (!isSameToken || payment.amount !== normalizeAmount(amount)) {
     throw new IdempotencyConflictError('paymentId', payment.paymentId);
   }
 }

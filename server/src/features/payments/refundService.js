@@ -1,7 +1,7 @@
-import { toDecimalString, toMinorUnits } from '@bilberry/domain';
+import { normalizeAmount, toDecimalString, toMinorUnits } from '@bilberry/domain';
 import { ApiError } from '../../errors/ApiError.js';
 import { IdempotencyConflictError } from '../../errors/IdempotencyConflictError.js';
-import { assertPositiveAmount, isSameAmount } from './amounts.js';
+import { assertPositiveAmount } from './amounts.js';
 import { findRefund, findRefundByKey, insertRefund, updateRefundStatus } from './refundQueries.js';
 import { enqueueRefundSubmission, getRecoveryDelayMs } from './scheduling.js';
 import { emitPaymentChanged, runPaymentTransaction } from './statusService.js';
@@ -22,7 +22,7 @@ async function recordRefund(context, { payment, refundId, amount }) {
   const { chargeKey } = payment;
   const storedRefund = await findRefund(db, { chargeKey, refundId });
   if (storedRefund) {
-    if (!isSameAmount(storedRefund.amount, amount)) {
+    if (storedRefund.amount !== normalizeAmount(amount)) {
       throw new IdempotencyConflictError('refundId', refundId);
     }
     return { refund: storedRefund, isReplay: true };

@@ -1,6 +1,6 @@
 import { defineBatchedLookup } from '../../clients/batchedLookup.js';
 
-export const PRODUCT_COLUMNS = 'id, ean, name, brand, category, image_url, is_withdrawn';
+const PRODUCT_COLUMNS = 'id, ean, name, brand, category, image_url, is_withdrawn';
 
 const findProductByKey = defineBatchedLookup(
   { ean: 'text' },

@@ -129,3 +129,12 @@ for (const [fields, expectedMessage] of [
     assert.equal(response.json().message, expectedMessage);
   });
 }
+
+test('reads null in an optional field as omitted', async () => {
+  const original = await createPromotion(server, { promotionCode: 'AVO' });
+  const nullFields = { wasPrice: null, ean: null, storeCodes: null, tags: null };
+
+  const replacement = await createPromotion(server, { promotionCode: 'AVO', ...nullFields });
+
+  assert.deepEqual(replacement, original);
+});

@@ -23,7 +23,7 @@ export function listPromotionsOnDate(db, { date, storeIds }) {
   return db.query(CURRENT_PROMOTIONS_QUERY, [date, storeIds]);
 }
 
-export function findPromotionsOnDate(db, { date, storeIds, promotionIds }) {
+export function listPromotionsByIdsOnDate(db, { date, storeIds, promotionIds }) {
   return db.query(CURRENT_PROMOTIONS_BY_ID_QUERY, [date, storeIds, promotionIds]);
 }
 

@@ -1,4 +1,10 @@
-import { computeEarnedPoints, normalizeEan, removeDigitSeparators } from '@bilberry/domain';
+import {
+  computeEarnedPoints,
+  normalizeAmount,
+  normalizeEan,
+  removeDigitSeparators,
+  sumAmounts,
+} from '@bilberry/domain';
 import { tzOffset } from '@date-fns/tz';
 import { addMinutes } from 'date-fns/addMinutes';
 import { omitBy } from 'es-toolkit/object';
@@ -8,7 +14,6 @@ import { IdempotencyConflictError } from '../../errors/IdempotencyConflictError.
 import { hashWithSecret } from '../../security/tokens.js';
 import { findPointsBalance } from '../loyalty/ledgerQueries.js';
 import { emitBalanceChanged } from '../loyalty/ledgerService.js';
-import { normalizeAmount, sumAmounts } from './amounts.js';
 import { findPurchaseByReceipt, findPurchaseReferences, insertPurchase } from './posQueries.js';
 
 function normalizeLine({ desc, total, ean, qty, discount }) {

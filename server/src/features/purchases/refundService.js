@@ -1,11 +1,16 @@
-import { computeRefundedPoints, toDecimalString, toMinorUnits } from '@bilberry/domain';
+import {
+  computeRefundedPoints,
+  normalizeAmount,
+  sumAmounts,
+  toDecimalString,
+  toMinorUnits,
+} from '@bilberry/domain';
 import { acquireLock } from '../../clients/database.js';
 import { runInTransaction } from '../../clients/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { IdempotencyConflictError } from '../../errors/IdempotencyConflictError.js';
 import { findPointsBalance } from '../loyalty/ledgerQueries.js';
 import { appendLedgerEntry } from '../loyalty/ledgerService.js';
-import { normalizeAmount, sumAmounts } from './amounts.js';
 import { findPurchaseByReceipt, findRefund, insertRefund } from './posQueries.js';
 
 function assertRefundable(purchase, amount) {

@@ -1,8 +1,8 @@
+import { sumAmounts } from '@bilberry/domain';
 import { addHours } from 'date-fns/addHours';
 import { subHours } from 'date-fns/subHours';
 import { subMonths } from 'date-fns/subMonths';
 import { ApiError } from '../../errors/ApiError.js';
-import { sumAmounts } from './amounts.js';
 import { findReceipt, listLineProducts, listMonthlyTotals, listReceipts } from './queries.js';
 
 const RECENT_PERIOD_HOURS = 7 * 24;

@@ -93,3 +93,9 @@ test('deletes a review for the back office', async () => {
 
   assert.deepEqual(await listReviews(), []);
 });
+
+test('reads null in an optional field as omitted', async () => {
+  const response = await postReview({ id: null, comment: null });
+
+  assert.equal(response.json().comment, '');
+});

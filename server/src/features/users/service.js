@@ -1,4 +1,5 @@
 import { normalizeTags } from '@bilberry/domain';
+import { runInTransaction } from '../../clients/transactions.js';
 import { ApiError } from '../../errors/ApiError.js';
 import { publishDisplayNameChange } from '../lists/accountService.js';
 import { findStore } from '../stores/queries.js';
@@ -9,13 +10,13 @@ export async function updateProfile(context, userId, changes) {
   if (favouriteStoreId && !(await findStore(context.db, favouriteStoreId))) {
     throw new ApiError('STORE_NOT_FOUND', { favouriteStoreId });
   }
-  return context.db.runTransaction(async (db) => {
-    const user = await updateUser(db, userId, {
+  return runInTransaction(context, async (transactionContext) => {
+    const user = await updateUser(transactionContext.db, userId, {
       ...changes,
       displayName: displayName?.trim(),
       tastePrefs: tastePrefs && normalizeTags(tastePrefs),
     });
-    if (displayName !== undefined) await publishDisplayNameChange({ ...context, db }, userId);
+    if (displayName !== undefined) await publishDisplayNameChange(transactionContext, userId);
     return user;
   });
 }
