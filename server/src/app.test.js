@@ -160,3 +160,10 @@ describe('more waiting statements than DATABASE_QUEUE_LIMIT', () => {
     );
   });
 });
+
+test('describes the file body of an import in the OpenAPI document', async () => {
+  const response = await server.guest.get('/docs/json');
+
+  const { requestBody } = response.json().paths['/admin/products/import'].post;
+  assert.deepEqual(Object.keys(requestBody.content), ['text/csv']);
+});

@@ -53,6 +53,7 @@ export function registerCsvImport(app, context, format) {
     scope.post(format.url, {
       config: { access: 'admin' },
       schema: {
+        consumes: ['text/csv'],
         summary: format.summary,
         description: describeFormat(format),
         querystring: defineObject({}, queryProperties),

@@ -11,12 +11,16 @@ const ERROR = {
 
 const SECURITY_BY_ACCESS = { public: [], optional: [{}, { bearer: [] }] };
 
+// A route with `consumes` takes a file, which it cannot validate with a body schema of its own.
+const FILE_BODY = { type: 'string', format: 'binary' };
+
 function describeRoute({ schema, url, route }) {
   const access = getRouteAccess(route);
   return {
     url,
     schema: {
       ...schema,
+      ...(schema?.consumes && { body: FILE_BODY }),
       tags: [url.split('/')[1]],
       security: SECURITY_BY_ACCESS[access] ?? [{ bearer: [] }],
       'x-access': access,

@@ -12,6 +12,7 @@ export function registerImageAdminRoutes(app, context) {
     config: { access: 'admin' },
     bodyLimit: MAX_IMAGE_BYTES,
     schema: {
+      consumes: ['image/*'],
       summary: 'Upload an image',
       description: 'The body is the image file, at most 15 MB and 50 megapixels.',
       response: { 201: IMAGE },

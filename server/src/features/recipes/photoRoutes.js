@@ -11,6 +11,7 @@ export function registerRecipePhotoRoutes(app, context) {
   app.put('/recipes/:id/photo', {
     bodyLimit: MAX_IMAGE_BYTES,
     schema: {
+      consumes: ['image/*'],
       summary: 'Set the photo of a personal recipe',
       description: 'The body is the image file, at most 15 MB and 50 megapixels.',
       params: RECIPE_PARAMS,
