@@ -4,7 +4,7 @@ import { normalizeEan } from '@bilberry/domain';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { uniq } from 'es-toolkit/array';
-import { createLruCache } from '../cache/lruCache.js';
+import { LRUCache } from 'lru-cache';
 import { InvalidValueError } from '../errors/InvalidValueError.js';
 
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+?\d+$/i;
@@ -26,10 +26,10 @@ const DATE_FORMATS = [
 ];
 // It gives a two-digit year its century.
 const REFERENCE_DATE = new Date(2050, 0, 1);
-const DATE_CACHE_BYTES = 4 * 1024 * 1024;
+const MAX_CACHED_DATE_COUNT = 1000;
 
 // Trying every format is slow, and the rows of a file share few dates.
-const datesByText = createLruCache(DATE_CACHE_BYTES);
+const datesByText = new LRUCache({ max: MAX_CACHED_DATE_COUNT });
 
 /** Reads a code of digits, such as a barcode or a card number, and keeps its leading zeros. */
 export function parseDigitsCell(text, field) {
