@@ -47,12 +47,21 @@ test('listBestPromotions orders by percentage rather than amount', () => {
     { id: 'half', price: '1.00', wasPrice: '2.00' },
   ];
 
-  assert.deepEqual(listBestPromotions(promotions, 2).map(({ id }) => id), ['half', 'tenth']);
+  assert.deepEqual(
+    listBestPromotions(promotions, 2).map(({ id }) => id),
+    ['half', 'tenth'],
+  );
 });
 
 const PROMOTIONS = [
   { label: 'Crème caramel', productName: null, brand: null, category: 'Dairy', tags: [] },
-  { label: '2 for 1', productName: 'Strawberries', brand: 'Hill Farm', category: null, tags: ['vegan'] },
+  {
+    label: '2 for 1',
+    productName: 'Strawberries',
+    brand: 'Hill Farm',
+    category: null,
+    tags: ['vegan'],
+  },
 ];
 
 for (const [searchText, expectedLabels] of [
