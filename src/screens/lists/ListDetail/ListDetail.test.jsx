@@ -37,6 +37,14 @@ test('raises the quantity of an item that is added again', async () => {
   expect(screen.getByLabelText('Edit Milk, quantity 2')).toBeVisible();
 });
 
+test('does not confirm an addition to a full list', async () => {
+  await renderList(LONG_LIST);
+
+  await submitText('Jam');
+
+  expect(screen.queryByText('Jam added')).toBeNull();
+});
+
 test('shows an editable list after a cold start while requests hang', async () => {
   const { server, restartApp } = await renderList(ITEMS);
   server.setRoutes({ 'GET /lists': hangRequest, [SYNC_ROUTE]: hangRequest });

@@ -1,10 +1,12 @@
+import { MAX_LIST_ITEM_COUNT } from '@bilberry/domain';
 import { useMemo } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { useToast } from '../../../components';
 import { useServices } from '../../../services/useServices';
 import { formatCount } from '../../../utils/formatting';
 import { receiptDismissed } from '../store/cacheSlice';
 import { addItems, updateItems } from '../store/edits';
+import { selectList } from '../store/selectors';
 
 function describeItems(items) {
   return items.length === 1 ? items[0].text : formatCount(items.length, 'item');
@@ -13,6 +15,7 @@ function describeItems(items) {
 /** Returns the edits of the list's items with their feedback, as a stable object for the rows. */
 export function useItemActions(listId, layoutLock) {
   const dispatch = useDispatch();
+  const store = useStore();
   const showToast = useToast();
   const { haptics } = useServices();
 
@@ -37,6 +40,8 @@ export function useItemActions(listId, layoutLock) {
         const [item] = dispatch(addItems(listId, [addition]));
         if (!item) return;
         layoutLock.release();
+        // The server will reject the excess item, and its row then states the reason.
+        if (selectList(store.getState(), listId).items.length > MAX_LIST_ITEM_COUNT) return;
         haptics.signalSelection();
         showToast({
           message: item.qty > 1 ? `${item.text} is now ×${item.qty}` : `${item.text} added`,
@@ -57,5 +62,5 @@ export function useItemActions(listId, layoutLock) {
       markItemsDone: (items) => setFieldWithUndo(items, 'done', 'ticked off'),
       deleteItems: (items) => setFieldWithUndo(items, 'deleted', 'deleted'),
     };
-  }, [dispatch, showToast, haptics, listId, layoutLock]);
+  }, [dispatch, store, showToast, haptics, listId, layoutLock]);
 }
