@@ -64,6 +64,17 @@ test('hides booking unless queueActive is true', async () => {
   expect(screen.queryByText('Book entry')).toBeNull();
 });
 
+test('hides "Book entry" after the queue is deactivated while the screen is open', async () => {
+  const routes = { 'GET /stores/store-1': { ...RIVERSIDE, queueActive: true } };
+  const { server } = await renderDetail({ routes });
+  await screen.findByText('Book entry');
+  server.setRoutes(ROUTES);
+
+  await advanceTime(31_000);
+
+  expect(screen.queryByText('Book entry')).toBeNull();
+});
+
 test("shows the usual hours beside this week's special day", async () => {
   const specialDays = [{ date: '2027-01-13', closed: true }];
 

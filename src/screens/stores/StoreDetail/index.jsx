@@ -2,6 +2,7 @@ import { getStoreDateTime } from '@bilberry/domain';
 import { useSelector } from 'react-redux';
 import { IconButton, QueryFallback, Screen } from '../../../components';
 import { useNow } from '../../../utils/hooks/useNow';
+import { usePollingOptions } from '../../../utils/http/usePollingOptions';
 import { FlyerRail } from '../../flyers/FlyerRail';
 import { OfferPreview } from '../../flyers/OfferPreview';
 import { useStoreFlyers } from '../../flyers/useStoreFlyers';
@@ -31,7 +32,8 @@ function StoreSections({ store }) {
 
 export function StoreDetail({ route }) {
   const { storeId } = route.params;
-  const query = useStore(storeId);
+  // The store's queue can be switched on or off while the screen is open.
+  const query = useStore(storeId, usePollingOptions());
   const listedStore = useSelector((state) => selectListedStore(state, storeId));
   const store = query.error?.code === 'STORE_NOT_FOUND' ? undefined : (query.data ?? listedStore);
   const { isFavourite, favouriteUpdate } = useFavouriteToggle(store);
