@@ -19,7 +19,7 @@ test('A matching offer notifies only the shopper who opted in', async ({
   const page = await openApp({ shopper, path: `/stores/${store.id}` });
   await pressButton(page, 'Set as favourite store');
   await pressButton(page, 'Turn on');
-  await getVisibleText(page, 'Offers and store news are on.').waitFor();
+  await getVisibleText(page, 'Offers and store news are on').waitFor();
   await pressButton(page, 'Back');
 
   await publishTaggedOffer(admin, store, 'smoky');

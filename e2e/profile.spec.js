@@ -26,10 +26,10 @@ test('A list that is handed over survives the deletion of the account', async ({
   await pressButton(page, 'Delete my account');
   await pressButton(page, 'Hand over Weekly shop');
   await pressButton(page, 'Hand over');
-  await getVisibleText(page, '“Weekly shop” has a new owner.').waitFor();
+  await getVisibleText(page, '“Weekly shop” has a new owner').waitFor();
   await pressButton(page, 'Delete account');
   await pressButton(page, 'Delete');
 
-  await expect(getVisibleText(page, 'Your account has been deleted.')).toBeVisible();
+  await expect(getVisibleText(page, 'Your account has been deleted')).toBeVisible();
   expect((await member.get('/lists')).items.map(({ name }) => name)).toEqual(['Weekly shop']);
 });

@@ -36,7 +36,7 @@ export function useNotificationInvitation() {
     showToast(
       error
         ? { message: error.message, action: { label: 'Retry', onPress: enableNotifications } }
-        : { message: 'Offers and store news are on.' },
+        : { message: 'Offers and store news are on' },
     );
   }
 

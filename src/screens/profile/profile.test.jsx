@@ -95,7 +95,7 @@ test('the deletion dialog omits a list that was handed over', async () => {
 
   await pressButton('Hand over Weekly shop');
   await pressButton('Hand over');
-  await screen.findByText('“Weekly shop” has a new owner.');
+  await screen.findByText('“Weekly shop” has a new owner');
   await pressButton('Delete account');
 
   expect(screen.getByText('You will lose 1,240 points. This cannot be undone.')).toBeVisible();
@@ -107,7 +107,7 @@ test('erases the session token after the deletion', async () => {
   await pressButton('Delete account');
   await pressButton('Delete');
 
-  await screen.findByText('Your account has been deleted.');
+  await screen.findByText('Your account has been deleted');
   expect(await services.secureStorage.getItem('sessionToken')).toBeNull();
 });
 

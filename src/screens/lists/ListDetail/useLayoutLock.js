@@ -18,20 +18,20 @@ export function useLayoutLock(currentLayout) {
   });
   useEffect(() => () => clearTimeout(timerRef.current), []);
 
-  const layoutLock = useMemo(() => {
-    function acquire() {
-      clearTimeout(timerRef.current);
-      setLockedLayout(layoutRef.current);
-    }
-    function release() {
-      setLockedLayout(null);
-    }
-    function scheduleRelease() {
-      clearTimeout(timerRef.current);
-      timerRef.current = setTimeout(release, UNLOCK_DELAY_MS);
-    }
-    return { acquire, release, scheduleRelease };
-  }, []);
+  const layoutLock = useMemo(
+    () => ({
+      acquire() {
+        clearTimeout(timerRef.current);
+        setLockedLayout(layoutRef.current);
+      },
+      release: () => setLockedLayout(null),
+      scheduleRelease() {
+        clearTimeout(timerRef.current);
+        timerRef.current = setTimeout(() => setLockedLayout(null), UNLOCK_DELAY_MS);
+      },
+    }),
+    [],
+  );
 
   return { layout, layoutLock };
 }

@@ -37,13 +37,13 @@ export function DeleteAccount({ navigation }) {
   const handover = useSubmission(async (list) => {
     await leaveList(list.id).unwrap();
     await listsQuery.refetch();
-    showToast({ message: `“${list.name}” has a new owner.` });
+    showToast({ message: `“${list.name}” has a new owner` });
   });
   const deletion = useSubmission(async () => {
     await deleteAccount().unwrap();
     openTab(navigation, 'Home');
     dispatch(signedOut());
-    showToast({ message: 'Your account has been deleted.' });
+    showToast({ message: 'Your account has been deleted' });
   });
 
   async function confirmHandover(list) {

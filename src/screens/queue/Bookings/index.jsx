@@ -33,7 +33,7 @@ export function Bookings({ navigation, route }) {
   const [cancelBooking] = useCancelBookingMutation();
   const cancellation = useSubmission(async (bookingId) => {
     await cancelBooking(bookingId).unwrap();
-    showToast({ message: 'Your booking is cancelled.' });
+    showToast({ message: 'Your booking is cancelled' });
   });
 
   const bookings = query.data?.items ?? [];

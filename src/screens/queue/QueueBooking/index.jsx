@@ -41,7 +41,7 @@ export function QueueBooking({ navigation, route }) {
   const submission = useSubmission(async (body) => {
     const booking = await createBooking(body).unwrap();
     haptics.signalSuccess();
-    showToast({ message: `Booked for ${formatSlotStart(booking)}.` });
+    showToast({ message: `Booked for ${formatSlotStart(booking)}` });
     if (navigation.isFocused()) navigation.replace('Bookings', { bookingId: booking.id });
   });
 

@@ -22,7 +22,7 @@ export function useFavouriteToggle(store) {
     setSubmittedValue(isFavourite);
     haptics.signalSelection();
     await dispatch(saveFavouriteStore(isFavourite ? store.id : null));
-    showToast({ message: `${store.name} is ${isFavourite ? 'now' : 'no longer'} your favourite.` });
+    showToast({ message: `${store.name} is ${isFavourite ? 'now' : 'no longer'} your favourite` });
     if (isFavourite && isSignedIn) inviteToNotifications(store);
   });
 
