@@ -59,19 +59,22 @@ function createWorkerEvents({ log }) {
 /** Runs jobs until `signal` aborts and the running ones have finished, or until the worker fails. */
 async function runWorker(context, signal) {
   const pgPool = createPool(context.config.DATABASE_URL, CONCURRENCY);
+  const events = createWorkerEvents(context);
   try {
     const runner = await run({
       ...buildWorkerOptions(context),
       concurrency: CONCURRENCY,
       crontab: buildCrontab(),
-      events: createWorkerEvents(context),
+      events,
       pgPool,
     });
     // stop() rejects only if the runner is already stopping.
     const stopRunner = () => runner.stop().catch(noop);
     if (signal.aborted) stopRunner();
     signal.onabort = stopRunner;
-    await runner.promise;
+    // In graphile-worker 0.17, runner.promise never settles if several outcomes cannot be stored.
+    await Promise.race([runner.promise, once(events, 'pool:fatalError')]);
+    stopRunner();
   } finally {
     await pgPool.end();
   }
