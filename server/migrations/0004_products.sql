@@ -13,7 +13,7 @@ CREATE TABLE products (
 );
 -- Every search scans the pending list, which an import keeps full. The default limit is 4096 kB.
 CREATE INDEX products_search_keys ON products USING gin (search_keys)
-  WITH (gin_pending_list_limit = 256) WHERE NOT is_withdrawn;
+  WITH (gin_pending_list_limit = 1024) WHERE NOT is_withdrawn;
 
 -- Every word that a name or brand has had. Typos are corrected against it.
 CREATE TABLE product_words (word text COLLATE "C" PRIMARY KEY);
