@@ -88,12 +88,18 @@ export function hashMigrations() {
   return hash.digest('hex').slice(0, 12);
 }
 
+/** Only its owner may clone a database, so each role has its own template. */
+async function getTemplateName(runQuery) {
+  const { rows } = await runQuery('SELECT oid FROM pg_roles WHERE rolname = current_user');
+  return `bilberry_template_${hashMigrations()}_${rows[0].oid}`;
+}
+
 /** Clones a migrated template, which is built once per set of migrations. */
 export async function createTemporaryDatabase() {
-  const templateName = `bilberry_template_${hashMigrations()}`;
   const databaseName = `bilberry_test_${randomBytes(6).toString('hex')}`;
   await runMaintenance(async (runQuery) => {
     await runQuery('SELECT pg_advisory_lock($1)', [CREATION_LOCK_ID]);
+    const templateName = await getTemplateName(runQuery);
     if (await hasDatabase(runQuery, templateName)) {
       await runQuery(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`);
     } else {
